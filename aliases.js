@@ -1,0 +1,24 @@
+const path = require('path');
+
+const SOURCE_FOLDERS = [
+  'assets',
+  'common',
+  'components',
+  'database',
+  'formats',
+  'hooks',
+  'navigation',
+  'rules',
+  'services',
+  'store',
+  'theme',
+];
+
+/** Folder aliases, shared by Babel, ESLint and the preview. */
+module.exports = {
+  ...Object.fromEntries(
+    SOURCE_FOLDERS.map(name => [name, path.join(__dirname, 'src', name)]),
+  ),
+  dev: path.join(__dirname, 'dev'),
+  test: path.join(__dirname, 'test'),
+};
