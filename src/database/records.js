@@ -1,0 +1,61 @@
+import {describeTable} from './tables';
+
+/**
+ * One step of a write. Changes are plain data, so the undo log can store them.
+ * @typedef {{table: string, put: object[]}
+ *   | {table: string, remove: string[]}
+ *   | {sql: string, params?: Array<string|number|null>}} Change
+ */
+
+/** The `db` that a job receives. */
+export const createRecordAccess = connection => {
+  const tables = {};
+
+  /** Raw rows, for summaries and joins. */
+  const query = (sql, params = []) => connection.execute(sql, params);
+
+  const tableNamed = async name => {
+    tables[name] ??= describeTable(
+      name,
+      await query(`PRAGMA table_info(${name})`),
+    );
+    return tables[name];
+  };
+
+  /** Whole records, with their lists and booleans decoded. */
+  const select = async (table, clause = '', params = []) => {
+    const {selectSql, toRecord} = await tableNamed(table);
+    const rows = await query(`${selectSql} ${clause}`, params);
+    return rows.map(toRecord);
+  };
+
+  const toStatement = async ({table, put, remove, sql, params = []}) => {
+    if (put) {
+      const {upsertSql, toParams} = await tableNamed(table);
+      return [upsertSql, put.map(toParams)];
+    }
+    if (remove) {
+      return [`DELETE FROM ${table} WHERE id = ?`, remove.map(id => [id])];
+    }
+    return [sql, [params]];
+  };
+
+  /**
+   * Applies the changes in order, in one transaction.
+   * @param {Change[]} changes
+   */
+  const write = async changes => {
+    const statements = [];
+    for (const change of changes) {
+      const [sql, paramSets] = await toStatement(change);
+      if (paramSets.length > 0) {
+        statements.push([sql, paramSets]);
+      }
+    }
+    if (statements.length > 0) {
+      await connection.executeBatch(statements);
+    }
+  };
+
+  return {query, select, write};
+};

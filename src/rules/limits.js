@@ -1,0 +1,9 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_LEVEL = 20;
+export const MAX_MONSTER_COUNT = 50;
+export const MAX_COMBATANTS = 500;
+export const MAX_HIT_POINTS = 9999;
+export const MAX_INITIATIVE = 99;
+export const MAX_EFFECT_ROUNDS = 999;
+export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+export const MAX_IMPORT_RECORDS = 20000;

@@ -1,0 +1,3 @@
+export * from './preferences/preferencesThunks';
+export * from './settings/settingsThunks';
+export * from './startup/startupThunks';

@@ -1,0 +1,1 @@
+export const selectPreferences = state => state.preferences;

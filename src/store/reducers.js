@@ -1,0 +1,14 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import preferences from './preferences/preferencesSlice';
+import settings from './settings/settingsSlice';
+import {userDataDeleted} from './userDataDeleted';
+
+const slices = combineReducers({
+  preferences,
+  settings,
+});
+
+const reducer = (state, action) =>
+  slices(userDataDeleted.match(action) ? undefined : state, action);
+
+export default reducer;

@@ -1,0 +1,2 @@
+export * from './preferences/preferencesSelectors';
+export * from './settings/settingsSelectors';

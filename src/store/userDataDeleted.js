@@ -1,0 +1,4 @@
+import {createAction} from '@reduxjs/toolkit';
+
+/** Returns every slice to its first state. */
+export const userDataDeleted = createAction('userDataDeleted');

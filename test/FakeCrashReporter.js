@@ -1,0 +1,7 @@
+export default class FakeCrashReporter {
+  reports = [];
+
+  report(error) {
+    this.reports.push(error);
+  }
+}

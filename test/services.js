@@ -1,0 +1,44 @@
+import {seededRandom} from './dice';
+import FakeCrashReporter from './FakeCrashReporter';
+import TestDatabase from './TestDatabase';
+
+const createPreferences = () => {
+  let stored = {};
+  return {
+    load: async () => stored,
+    save: async values => {
+      stored = {...stored, ...values};
+    },
+    clear: async () => {
+      stored = {};
+    },
+  };
+};
+
+const createClock = () => {
+  let seconds = 0;
+  return () => new Date(Date.UTC(2027, 0, 1, 12, 0, seconds++)).toISOString();
+};
+
+const createIds = () => {
+  let count = 0;
+  return () => `id-${++count}`;
+};
+
+/** One phone's services. Starting the app twice on them is a restart. */
+export const createTestServices = overrides => ({
+  database: new TestDatabase(),
+  preferences: createPreferences(),
+  files: {
+    share: jest.fn(async () => {}),
+    pick: jest.fn(async () => null),
+    clearCache: jest.fn(async () => {}),
+  },
+  clipboard: {copy: jest.fn()},
+  display: {keepAwake: jest.fn()},
+  crashReporter: new FakeCrashReporter(),
+  random: seededRandom(),
+  now: createClock(),
+  newId: createIds(),
+  ...overrides,
+});
