@@ -1,5 +1,3 @@
-const path = require('path');
-
 const SOURCE_FOLDERS = [
   'assets',
   'common',
@@ -16,9 +14,7 @@ const SOURCE_FOLDERS = [
 
 /** Folder aliases, shared by Babel, ESLint and the preview. */
 module.exports = {
-  ...Object.fromEntries(
-    SOURCE_FOLDERS.map(name => [name, path.join(__dirname, 'src', name)]),
-  ),
-  dev: path.join(__dirname, 'dev'),
-  test: path.join(__dirname, 'test'),
+  ...Object.fromEntries(SOURCE_FOLDERS.map(name => [name, `./src/${name}`])),
+  dev: './dev',
+  test: './test',
 };

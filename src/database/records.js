@@ -3,6 +3,7 @@ import {describeTable} from './tables';
 /**
  * One step of a write. Changes are plain data, so the undo log can store them.
  * @typedef {{table: string, put: object[]}
+ *   | {table: string, patch: {id: string}}
  *   | {table: string, remove: string[]}
  *   | {sql: string, params?: Array<string|number|null>}} Change
  */
@@ -29,10 +30,13 @@ export const createRecordAccess = connection => {
     return rows.map(toRecord);
   };
 
-  const toStatement = async ({table, put, remove, sql, params = []}) => {
+  const toStatement = async ({table, put, patch, remove, sql, params = []}) => {
     if (put) {
       const {upsertSql, toParams} = await tableNamed(table);
       return [upsertSql, put.map(toParams)];
+    }
+    if (patch) {
+      return (await tableNamed(table)).patchStatement(patch);
     }
     if (remove) {
       return [`DELETE FROM ${table} WHERE id = ?`, remove.map(id => [id])];

@@ -49,10 +49,20 @@ export const describeTable = (table, declaredColumns) => {
     return record;
   };
 
+  const patchStatement = ({id, ...values}) => {
+    const changed = columns.filter(({name}) => name in values);
+    const updates = quoted(changed).map(name => `${name} = ?`);
+    return [
+      `UPDATE ${table} SET ${updates.join(', ')} WHERE id = ?`,
+      [[...changed.map(column => encodeColumn(column, values)), id]],
+    ];
+  };
+
   return {
     selectSql: `SELECT ${quoted(fields).join(', ')} FROM ${table}`,
     upsertSql: upsertSql(table, columns),
     toParams: record => columns.map(column => encodeColumn(column, record)),
     toRecord,
+    patchStatement,
   };
 };
