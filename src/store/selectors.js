@@ -1,2 +1,3 @@
+export * from './cloud/cloudSelectors';
 export * from './preferences/preferencesSelectors';
 export * from './settings/settingsSelectors';

@@ -1,0 +1,29 @@
+import FakeCloudStore from 'dev/FakeCloudStore';
+import {connectCloud, watchNetwork} from 'store/actions';
+import {createTestServices} from 'test/services';
+import {startStore} from 'test/startStore';
+
+export const SERVER = {
+  issuer: 'https://cloud.example.com',
+  clientId: 'emberturn',
+  folderUrl: 'https://cloud.example.com/dav',
+};
+
+export const startWithFakeCloud = async (cloudServer = SERVER) => {
+  const cloud = new FakeCloudStore();
+  const app = await startStore(
+    createTestServices({
+      cloudStore: cloud,
+      network: cloud.network,
+      cloudServer,
+    }),
+  );
+  const stopWatching = app.dispatch(watchNetwork());
+  return {...app, cloud, stopWatching};
+};
+
+export const startConnected = async () => {
+  const app = await startWithFakeCloud();
+  await app.dispatch(connectCloud());
+  return app;
+};
