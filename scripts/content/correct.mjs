@@ -29,12 +29,12 @@ export const correctFields = (records, table) => {
 };
 
 /** A copy of a record with `change` applied to every string in it. */
-export const mapStrings = (record, change) =>
+const mapStrings = (record, change) =>
   JSON.parse(JSON.stringify(record), (key, value) =>
     typeof value === 'string' ? change(value) : value,
   );
 
-/** Applies a table of `[name, wrong words, right words]`. */
+/** Applies a table of `[name, wrong words or pattern, right words]`. */
 export const correctWording = (records, table) => {
   let corrected = records;
   for (const [name, wrong, right] of table) {

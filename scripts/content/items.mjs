@@ -6,6 +6,11 @@ import {repairMarkdown} from './markdown.mjs';
 
 const RENAMED_TYPES = {Ammunition: 'weapon', 'Wondrous Items': 'wondrous'};
 
+// The source drops the bullets of a list, such as a robe's patches. Its entries
+// are the paragraphs after a colon that are not sentences.
+const BARE_LIST = /(?<=:)(\n\n[^.|\n]+(?=\n\n|$)){3,}/g;
+const addBullets = list => list.replaceAll('\n\n', '\n\n- ');
+
 /**
  * The source opens each text with a heading such as "Weapon (any sword),
  * legendary (requires attunement by a paladin)". This keeps only what the
@@ -26,7 +31,9 @@ const toItem = row => {
     rarity: row.rarity,
     attunement: Boolean(row.requires_attunement),
     text: repairMarkdown(
-      row.description.replace(heading, restrictionsIn(heading)),
+      row.description
+        .replace(heading, restrictionsIn(heading))
+        .replace(BARE_LIST, addBullets),
     ),
   };
 };

@@ -1,5 +1,6 @@
 import {correctFields, correctWording} from './correct.mjs';
-import {FIELDS, WORDING} from './corrections/spells.mjs';
+import {RESTATED, WORDING} from './corrections/spellText.mjs';
+import {FIELDS} from './corrections/spells.mjs';
 import {toBundledEntry} from './entry.mjs';
 import {repairMarkdown} from './markdown.mjs';
 
@@ -11,7 +12,8 @@ const componentsOf = row =>
   [
     row.components_v && 'V',
     row.components_s && 'S',
-    row.components_m && `M (${asPhrase(row.material_description)})`,
+    row.components_m &&
+      `M (${asPhrase(repairMarkdown(row.material_description))})`,
   ]
     .filter(Boolean)
     .join(', ');
@@ -33,7 +35,7 @@ const toSpell = row => ({
 
 export const buildSpells = rows => {
   let spells = rows.map(toSpell);
-  spells = correctFields(spells, FIELDS);
+  spells = correctFields(spells, [...FIELDS, ...RESTATED]);
   spells = correctWording(spells, WORDING);
   return spells.map(toBundledEntry);
 };

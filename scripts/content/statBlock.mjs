@@ -1,4 +1,4 @@
-import {repairMarkdown} from './markdown.mjs';
+import {capitalize, repairMarkdown} from './markdown.mjs';
 
 const SWARM = 'swarm of Tiny beasts';
 const LEGENDARY_ACTIONS_A_ROUND = 3;
@@ -6,7 +6,7 @@ const COMMA_BEFORE_QUALIFIED_GROUP =
   /, (?=bludgeoning, piercing, and slashing from)/;
 
 const withBonus = (name, bonus) =>
-  `${name[0].toUpperCase()}${name.slice(1)} ${bonus < 0 ? '' : '+'}${bonus}`;
+  `${capitalize(name)} ${bonus < 0 ? '' : '+'}${bonus}`;
 
 const savesOf = json =>
   Object.entries(JSON.parse(json) ?? {})

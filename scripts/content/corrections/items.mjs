@@ -1,4 +1,5 @@
-const LAST_CARDS = [
+const REST_OF_THE_DECK = [
+  "The avatar is a Medium undead with AC 20, half its summoner's hit point maximum, and 16 in every ability. It walks or flies 60 feet, hovers, and has darkvision and truesight to 60 feet. It is immune to necrotic and poison damage, and can't be turned, charmed, frightened, paralyzed, petrified, poisoned or knocked unconscious. It passes through creatures and objects as difficult terrain, and takes 5 (1d10) force damage if it ends its turn inside an object. As an action, its scythe deals 7 (1d8 + 3) slashing damage plus 4 (1d8) necrotic damage to a creature within 5 feet.",
   '***Star.*** One of your ability scores rises by 2. It can pass 20, but not 24.',
   '***Sun.*** You gain 50,000 XP, and a wondrous item that the GM picks at random appears in your hands.',
   "***Talons.*** All the magic items that you wear or carry disintegrate. Artifacts vanish instead, and aren't destroyed.",
@@ -13,13 +14,22 @@ export const FIELDS = [
   ['Staff of the Python', {rarity: 'uncommon'}],
 ];
 
-const END_OF_SKULL = "can't be restored to life.";
-
 export const WORDING = [
   [
+    'Belt of Dwarvenkind',
+    'damage.\n\nYou can speak',
+    'damage.\n\nYou have darkvision to 60 feet.\n\nYou can speak',
+  ],
+  [
+    'Figurine of Wondrous Power',
+    'Giant Fly\n\nLarge beast, unaligned',
+    '**Giant Fly**\n*Large beast, unaligned*',
+  ],
+  ['Candle of Invocation', '1stlevel', '1st-level'],
+  [
     'Deck of Many Things',
-    END_OF_SKULL,
-    [END_OF_SKULL, ...LAST_CARDS].join('\n\n'),
+    /can't be restored to life\.$/g,
+    ['$&', ...REST_OF_THE_DECK].join('\n\n'),
   ],
 ];
 

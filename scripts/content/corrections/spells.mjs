@@ -3,20 +3,6 @@ const reaction = trigger => ({
   castingTime: `1 reaction, which you take when ${trigger}`,
 });
 
-const FIRE_SHIELD = {
-  text: [
-    'Thin flames surround you until the spell ends. They give bright light in a 10-foot radius and dim light for 10 feet more. You can use an action to end the spell early.',
-    'Choose a warm shield, which gives you resistance to cold damage, or a chill shield, which gives you resistance to fire damage.',
-    'Whenever a creature within 5 feet of you hits you with a melee attack, it takes 2d8 damage: fire from a warm shield, or cold from a chill one.',
-  ].join('\n\n'),
-};
-
-const HOLD_MONSTER = {
-  text: 'One creature that you can see within range must succeed on a Wisdom saving throw or be paralyzed until the spell ends. Undead are not affected. The target repeats the saving throw at the end of each of its turns, and a success ends the spell on it.',
-  higherLevels:
-    'With a spell slot of 6th level or higher, you can target one more creature for each slot level above 5th. The targets must be within 30 feet of each other when you choose them.',
-};
-
 export const FIELDS = [
   ['Antilife Shell', area('10-foot radius')],
   ['Antimagic Field', area('10-foot-radius sphere')],
@@ -54,11 +40,9 @@ export const FIELDS = [
   ['Shield', reaction('an attack hits you or magic missile targets you')],
   ['Plant Growth', {castingTime: '1 action or 8 hours'}],
 
-  ['Fire Shield', FIRE_SHIELD],
-  ['Hold Monster', HOLD_MONSTER],
-];
-
-export const WORDING = [
-  ['Moonbeam', '1dl0', '1d10'],
-  ['Symbol', '10d 10', '10d10'],
+  ['Etherealness', {duration: 'Up to 8 hours'}],
+  ['Glyph of Warding', {duration: 'Until dispelled or triggered'}],
+  ['Prestidigitation', {duration: 'Up to 1 hour'}],
+  ['Symbol', {duration: 'Until dispelled or triggered'}],
+  ['Thaumaturgy', {duration: 'Up to 1 minute'}],
 ];
