@@ -34,7 +34,7 @@ const mapStrings = (record, change) =>
     typeof value === 'string' ? change(value) : value,
   );
 
-/** Applies a table of `[name, wrong words or pattern, right words]`. */
+/** Applies a table of `[name, wrong, right]`. The last two go to `replaceAll`. */
 export const correctWording = (records, table) => {
   let corrected = records;
   for (const [name, wrong, right] of table) {

@@ -14,7 +14,11 @@ export const FIELDS = [
   ['Staff of the Python', {rarity: 'uncommon'}],
 ];
 
+const STRAY_CAPITALS =
+  /(?<=[a-z,] )(Bonus Action|Cursed|Effect|Hit Points|Hostile|Resistance|Saving Throws|Targets|The Six|Your Turn|Attack and Damage Rolls|Magic Weapon)\b/g;
+
 export const WORDING = [
+  [/./, STRAY_CAPITALS, words => words.toLowerCase()],
   [
     'Belt of Dwarvenkind',
     'damage.\n\nYou can speak',

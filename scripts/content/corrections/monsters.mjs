@@ -66,6 +66,7 @@ export const WORDING = [
 
   // Typing and scanning slips.
   [/./, 'spell casting', 'spellcasting'],
+  [/Dragon/, /\ban (?=[2-79]0-foot)/g, 'a '],
   ['Efreeti', 'the djinni', 'the efreeti'],
   ['Gargoyle', 'motion less', 'motionless'],
   ['Harpy', 'the must move', 'the target must move'],
