@@ -23,28 +23,27 @@ import {
   record,
   requiredOr,
   requiredText,
+  sameFor,
   wholeNumber,
 } from './fields';
 
 export const MAX_ARMOR_CLASS = 99;
 export const MAX_XP = 9999999;
-export const MAX_LINE_LENGTH = 1000;
-export const MAX_TEXT_LENGTH = 100000;
+const MAX_LINE_LENGTH = 1000;
+const MAX_TEXT_LENGTH = 100000;
 const MAX_LEGENDARY_COUNT = 10;
 const USUAL_LEGENDARY_COUNT = 3;
 
-const line = optionalText(MAX_LINE_LENGTH);
-const rulesText = optionalText(MAX_TEXT_LENGTH);
-
-const sameFor = (keys, schema) =>
-  Object.fromEntries(keys.map(key => [key, schema]));
+export const line = optionalText(MAX_LINE_LENGTH);
+export const requiredLine = requiredText(MAX_LINE_LENGTH);
+export const rulesText = optionalText(MAX_TEXT_LENGTH);
 
 const ENTRY_FIELDS = {
-  id: optionalId,
   name: requiredText(MAX_NAME_LENGTH),
   source: optionalText(MAX_NAME_LENGTH).transform(
     source => source || DEFAULT_SOURCE,
   ),
+  id: optionalId,
   updatedAt: optionalDate,
 };
 
@@ -66,7 +65,7 @@ const challengeRating = fromText(
   ),
 );
 
-const feature = record({name: requiredText(MAX_LINE_LENGTH), text: rulesText});
+const feature = record({name: requiredLine, text: rulesText});
 
 const monsterSchema = record({
   ...ENTRY_FIELDS,

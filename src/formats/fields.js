@@ -5,6 +5,7 @@ import {formatNumber} from 'rules/wording';
 // form shows after the field's label and import after the field's name.
 
 const MAX_ID_LENGTH = 400;
+const MAX_LIST_LENGTH = 100000;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const TYPED_NUMBER = /^(?:[+-] ?)?(?:\d+|\d{1,3}(?:,\d{3})+)$/;
 const FLAGS = new Map([
@@ -14,7 +15,7 @@ const FLAGS = new Map([
   ['false', false],
   ['no', false],
   ['0', false],
-  ['', false],
+  ['', null],
 ]);
 
 /** A single value as trimmed text. Lists and objects are left to be refused. */
@@ -91,17 +92,35 @@ export const choice = (choices, fallback = null) => {
   );
 };
 
-/** Blank gives false. */
-export const flag = fromText(
-  text => FLAGS.get(text.toLowerCase()) ?? text,
-  z.boolean('must be true or false'),
+/** Blank gives null. */
+export const optionalFlag = fromText(
+  text =>
+    FLAGS.has(text.toLowerCase()) ? FLAGS.get(text.toLowerCase()) : text,
+  z.boolean('must be true or false').nullable(),
 );
+
+/** Blank gives false. */
+export const flag = optionalFlag.transform(Boolean);
 
 export const record = shape => z.object(shape, 'must be an object');
 
-/** A missing list is empty. */
-export const list = element =>
-  z.preprocess(value => value ?? [], z.array(element, 'must be a list'));
+/** The part of a shape in which all of `keys` have one schema. */
+export const sameFor = (keys, schema) =>
+  Object.fromEntries(keys.map(key => [key, schema]));
+
+/** A missing list is empty. One that is too long is refused unread. */
+export const list = (element, max = MAX_LIST_LENGTH) =>
+  z
+    .preprocess(
+      value => value ?? [],
+      z
+        .custom(Array.isArray, 'must be a list')
+        .refine(
+          values => values.length <= max,
+          `must have at most ${formatNumber(max)} entries`,
+        ),
+    )
+    .pipe(z.array(element));
 
 export const requiredId = requiredText(MAX_ID_LENGTH);
 
