@@ -17,6 +17,7 @@ import {parseXml} from './parseXml';
  * @typedef {object} Found
  * @property {string} kind One of RECORD_KINDS.
  * @property {unknown} value The record as the file has it.
+ * @property {string} [name] Its name, unless that is `value.name`.
  * @property {object} [translator] A schema that puts it in our own field names.
  */
 
@@ -61,15 +62,15 @@ const describeIssue = ({path, message}) =>
     ' ',
   );
 
-const validate = ({kind, value, translator}, number) => {
+const validate = ({kind, value, name = value?.name, translator}, number) => {
   const {data: ours = value, error: misread} =
     translator?.safeParse(value) ?? {};
   const {data, error} = misread
     ? {error: misread}
     : SCHEMAS[kind].safeParse(ours);
-  const name = nameSchema.safeParse(ours?.name).data;
+  const title = nameSchema.safeParse(name).data;
   return {
-    label: `${NOUNS[kind]} ${number}${name ? ` (${name})` : ''}`,
+    label: `${NOUNS[kind]} ${number}${title ? ` (${title})` : ''}`,
     record: data,
     fault: error && describeIssue(error.issues[0]),
   };

@@ -1,4 +1,4 @@
-import {flag} from 'formats/fields';
+import {flag, optionalFlag} from 'formats/fields';
 import {textOf} from 'formats/parseXml';
 import {dotted} from 'rules/wording';
 import {namesRarity} from './itemParts';
@@ -23,6 +23,7 @@ const TYPES = {
   G: 'wondrous',
   $: 'wondrous',
 };
+const ALWAYS_MAGIC = ['P', 'RG', 'RD', 'SC', 'ST', 'WD', 'W'];
 const DAMAGE_TYPES = {
   A: 'acid',
   B: 'bludgeoning',
@@ -60,9 +61,16 @@ const detailOf = element =>
   textOf(element, 'rarity') ||
   (textOf(element, 'text', '\n').match(/^Rarity: (.+)/m)?.[1] ?? '');
 
-export const isMagicItem = element =>
-  flag.safeParse(textOf(element, 'magic')).data ||
-  namesRarity(detailOf(element));
+/** Many files leave the magic tag out, and then the type or detail tells. */
+export const isMagicItem = element => {
+  const detail = detailOf(element);
+  return (
+    optionalFlag.safeParse(textOf(element, 'magic')).data ??
+    (ALWAYS_MAGIC.includes(textOf(element, 'type')) ||
+      namesRarity(detail) ||
+      /\b(major|minor|wondrous)\b/i.test(detail))
+  );
+};
 
 const figuresOf = element => {
   const field = tag => textOf(element, tag);

@@ -152,8 +152,7 @@ const translatorsFor = fileSource => {
   };
 };
 
-const roleSchema = embeddedJson(record({Player: line}));
-const isPlayer = value => roleSchema.safeParse(value).data?.Player === 'player';
+const identitySchema = embeddedJson(record({Name: line, Player: line}));
 
 const findEntries = json => {
   const values = [json].flat();
@@ -181,7 +180,8 @@ export const readImprovedInitiative = (json, fileSource) => {
     return null;
   }
   const translators = translatorsFor(fileSource);
-  return entries
-    .filter(({value}) => !isPlayer(value))
-    .map(entry => ({...entry, translator: translators[entry.kind]}));
+  return entries.flatMap(({kind, value}) => {
+    const {Name: name, Player} = identitySchema.safeParse(value).data ?? {};
+    return Player === 'player' ? [] : {kind, value, name, translator: translators[kind]};
+  });
 };

@@ -88,10 +88,12 @@ const skillsOf = ({skills, perception}) => {
 
 export const toMonster = monster => {
   const {type, subtype} = readCreatureType(monster.type);
+  // Level Up's books have one size more than the rules that we follow.
+  const isTitanic = /^titanic$/i.test(monster.size);
   return {
-    size: monster.size,
+    size: isTitanic ? 'Gargantuan' : monster.size,
     type,
-    subtype: commaList([subtype, monster.subtype]),
+    subtype: commaList([subtype, monster.subtype, isTitanic && 'Titanic']),
     alignment: monster.alignment,
     ac: monster.armor_class,
     acNote: toNote(monster.armor_desc),
