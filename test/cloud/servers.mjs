@@ -24,7 +24,7 @@ const provider = new Provider(issuer, {
       application_type: 'native',
       token_endpoint_auth_method: 'none',
       grant_types: ['authorization_code', 'refresh_token'],
-      redirect_uris: ['app.emberturn://oauth'],
+      redirect_uris: ['app.emberturn:/oauth'],
     },
   ],
   claims: {profile: ['name'], email: ['email']},

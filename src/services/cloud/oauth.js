@@ -3,7 +3,7 @@ import ServiceError from 'services/ServiceError';
 import {toBaseUrl} from './address';
 
 // The scheme is also in Info.plist and android/app/build.gradle.
-const REDIRECT_URL = 'app.emberturn://oauth';
+const REDIRECT_URL = 'app.emberturn:/oauth';
 const SCOPES = ['openid', 'profile', 'email', 'offline_access'];
 
 const SIGN_IN_FAILURES = {

@@ -17,7 +17,7 @@ test('sign-in uses PKCE and no secret', async () => {
   expect(authorize).toHaveBeenLastCalledWith({
     issuer: 'https://id.example.com',
     clientId: 'emberturn',
-    redirectUrl: 'app.emberturn://oauth',
+    redirectUrl: 'app.emberturn:/oauth',
     scopes: ['openid', 'profile', 'email', 'offline_access'],
     usePKCE: true,
     additionalParameters: {prompt: 'consent'},
