@@ -6,7 +6,7 @@ const LEGENDARY_COUNT =
   /can take (\d+|one|two|three|four|five) legendary action|^legendary actions? (?:\(|uses: )(\d+)/im;
 const NUMBER_WORDS = {one: 1, two: 2, three: 3, four: 4, five: 5};
 const USUAL_LEGENDARY_SENTENCE =
-  /can take \w+ legendary action|only one legendary action|regains (its )?spent legendary action/i;
+  /can take \w+ legendary action|only one (legendary action|option)|spent legendary action/i;
 
 /** A fight counts a feature's uses by the limit in its name. */
 export const withUseLimit = (name, limit) =>

@@ -77,7 +77,12 @@ export const readFightClub = (xml, fileSource) => {
   }
   const elements = tag => roots.flatMap(root => childrenOf(root, tag));
   const found = (kind, values, translator) =>
-    values.map(value => ({kind, value, name: textOf(value, 'name'), translator}));
+    values.map(value => ({
+      kind,
+      value,
+      name: textOf(value, 'name'),
+      translator,
+    }));
   return [
     ...found(
       'monsters',

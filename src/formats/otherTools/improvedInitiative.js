@@ -182,6 +182,8 @@ export const readImprovedInitiative = (json, fileSource) => {
   const translators = translatorsFor(fileSource);
   return entries.flatMap(({kind, value}) => {
     const {Name: name, Player} = identitySchema.safeParse(value).data ?? {};
-    return Player === 'player' ? [] : {kind, value, name, translator: translators[kind]};
+    return Player === 'player'
+      ? []
+      : {kind, value, name, translator: translators[kind]};
   });
 };

@@ -45,7 +45,11 @@ const toItemType = wording => {
  */
 export const itemFromWording = z
   .transform(({type, rarity, attunement, text, ...item}) => {
-    const wording = [type, rarity, attunement]
+    // "(any sword), rare" goes on from the type.
+    const heading = rarity.startsWith('(')
+      ? [`${type} ${rarity}`]
+      : [type, rarity];
+    const wording = [...heading, attunement]
       .filter(part => !SAID_BY_A_FIELD.test(part))
       .map(capitalize)
       .join('. ');

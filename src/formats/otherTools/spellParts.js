@@ -2,7 +2,7 @@ import {capitalize} from 'rules/wording';
 
 const CONCENTRATION = /\(?concentration\)?[,;]?/i;
 const HIGHER_LEVELS =
-  /[*_]{0,3}At Higher Levels(?:[.:][*_]{0,3}|[*_]{1,3}[.:])/;
+  /[*_]{0,3}At Higher Levels?(?:[.:][*_]{0,3}|[*_]{1,3}[.:])/;
 
 /** "Concentration, up to 1 minute" gives "Up to 1 minute" and true. */
 export const readDuration = text => ({

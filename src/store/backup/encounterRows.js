@@ -29,10 +29,11 @@ const fightColumns = (encounter, combatants) => {
 
 /**
  * An encounter's rows by table, the children still without `encounterId`.
- * `find(table, id)` gives the row that an id in the file stands for.
+ * `find(kind, id)` gives the row that an id in the file stands for.
  */
-export const encounterRows = (encounter, {find, newId}) => {
-  const linkTo = (table, id) => find(table, id)?.id ?? null;
+export const encounterRows = (encounter, {find, findCharacter, newId}) => {
+  const linkTo = (kind, id) => find(kind, id)?.id ?? null;
+  const partyId = linkTo('parties', encounter.partyId);
   const [members, memberId] = withNewIds(encounter.party, newId);
   const [fighters, combatantId] = withNewIds(encounter.combatants, newId);
 
@@ -52,13 +53,13 @@ export const encounterRows = (encounter, {find, newId}) => {
       {
         ...encounter,
         ...fightColumns(encounter, combatants),
-        partyId: linkTo('parties', encounter.partyId),
+        partyId,
         createdAt: encounter.createdAt ?? encounter.updatedAt,
       },
     ],
     partyMembers: positioned(members).map(member => ({
       ...member,
-      characterId: linkTo('characters', member.characterId),
+      characterId: findCharacter(partyId, member.characterId)?.id,
     })),
     encounterMonsters: positioned(encounter.monsters).map(entry => ({
       ...entry,
