@@ -12,6 +12,8 @@ const TARGET_JUST_TAKES =
 // What can stand after one.
 const THEN_CONDITION =
   /^,? \(?(?:only )?(?:if|when|while|unless|against|vs|on a crit|with advantage|to (?!the target))/i;
+const THEN_CIRCUMSTANCE =
+  /^ \(?(?:with|in|during|on(?! a hit))\b|^ \([^)]*\bonly\)/i;
 const THEN_SAVE =
   /^,? \(?(?:(?:or )?(?:one-)?half|on a fail|DC ?\d(?!.* or )|(?:if|unless)\b.{0,60}\bsav(?:e|ing))|\bsav(?:e|ing throw) (?:halves|negates|reduces|for half)/i;
 
@@ -51,7 +53,7 @@ const saysAny = (wordings, text) =>
   wordings.some(wording => wording.test(text));
 
 // Damage that is listed with the hit may still be limited by the words after it.
-const readListed = ({after}) => {
+const readListed = ({before, after, allBefore}) => {
   const [rest] = sentencesOf(after);
   if (comesLater(rest)) {
     return UNRELATED;
@@ -59,9 +61,12 @@ const readListed = ({after}) => {
   if (THEN_SAVE.test(rest)) {
     return onSave(rest, rest);
   }
-  return THEN_CONDITION.test(rest) && !ENDS_IN_OR.test(rest)
-    ? onCondition('extra', rest)
-    : CERTAIN;
+  // A first amount "if held in one hand, or ..." is the usual case of a choice.
+  const isFirst = before === allBefore;
+  const isLimited = isFirst
+    ? THEN_CONDITION.test(rest) && !ENDS_IN_OR.test(rest)
+    : saysAny([THEN_CONDITION, THEN_CIRCUMSTANCE], rest);
+  return isLimited ? onCondition('extra', rest) : CERTAIN;
 };
 
 // Damage with a subject and a verb of its own: "the target takes ...".
@@ -80,10 +85,11 @@ const readStatement = (mention, followsHit) => {
   if (SAVE.test(opening)) {
     return onSave(allBefore, [rest, nextSentence].join());
   }
+  if (THEN_SAVE.test(rest)) {
+    return onSave(rest, rest);
+  }
   if (CONDITION.test(lead)) {
-    return THEN_SAVE.test(rest)
-      ? onSave(rest, rest)
-      : onCondition('extra', lead.slice(lead.search(CONDITION)));
+    return onCondition('extra', lead.slice(lead.search(CONDITION)));
   }
   const isUnconditional = followsHit && TARGET_JUST_TAKES.test(before);
   return isUnconditional ? readListed(mention) : UNRELATED;
@@ -108,6 +114,9 @@ const readNext = (mention, previous) => {
 
   if (followsHit && offersChoice && !saysAny([SAVE, SENTENCE_END], before)) {
     return onCondition('alternative', rest);
+  }
+  if (previous.role === 'extra' && offersChoice && THEN_CONDITION.test(rest)) {
+    return onCondition('extra', rest);
   }
   if (mention.isJoined) {
     return previous.role === 'certain' ? readListed(mention) : null;
