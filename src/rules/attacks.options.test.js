@@ -56,6 +56,10 @@ test.each([
     `, plus ${FIRE} if the attack roll had Advantage.`,
     'Had advantage: also 2d6 fire',
   ],
+  [
+    `. It also takes ${FIRE} and is dazed, or takes half with a successful DC 11 Wisdom saving throw.`,
+    'DC 11 Wis save: also 2d6 fire',
+  ],
   [` plus ${FIRE} in wolf form.`, 'In wolf form: also 2d6 fire'],
   [` plus ${FIRE} (undead only).`, 'Undead only: also 2d6 fire'],
   [` plus ${FIRE} against undead.`, 'Against undead: also 2d6 fire'],

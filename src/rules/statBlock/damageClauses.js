@@ -15,7 +15,7 @@ const THEN_CONDITION =
 const THEN_CIRCUMSTANCE =
   /^ \(?(?:with|in|during|on(?! a hit))\b|^ \([^)]*\bonly\)/i;
 const THEN_SAVE =
-  /^,? \(?(?:(?:or )?(?:one-)?half|on a fail|DC ?\d(?!.* or )|(?:if|unless)\b.{0,60}\bsav(?:e|ing))|\bsav(?:e|ing throw) (?:halves|negates|reduces|for half)/i;
+  /^,? \(?(?:(?:or )?(?:one-)?half|on a fail|DC ?\d(?!.* or )|(?:if|unless)\b.{0,60}\bsav(?:e|ing))|\bsav(?:e|ing throw) (?:halves|negates|reduces|for half)|\bor takes half/i;
 
 const SAVE = /\bsav(?:e|ing throw)\b|\bfailure\b|\bDC ?\d+ \w+ or\b/i;
 const HALF_ON_SAVE = /\bhal(?:f|ves)\b(?! (?:of )?its)/i;
