@@ -1,5 +1,6 @@
 const ACCENTS = /[\u0300-\u036f]/g;
-const PUNCTUATION_AND_SPACES = /[\p{P}\s`´ʼ]/gu;
+const APOSTROPHES = /['‘’`´ʼ]/g;
+const PUNCTUATION_AND_SPACES = /[\p{P}\s]+/gu;
 
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_LETTERS = {
@@ -13,11 +14,19 @@ const PLAIN_LETTERS = {
 };
 const UNSPLIT_LETTERS = new RegExp(Object.keys(PLAIN_LETTERS).join('|'), 'g');
 
-/** A name or a query without its case, accents, punctuation or spaces. */
+/** A name or a query as bare words: no case, accents or punctuation. */
 export const searchKey = text =>
   text
+    .replace(APOSTROPHES, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(UNSPLIT_LETTERS, letter => PLAIN_LETTERS[letter])
-    .replace(PUNCTUATION_AND_SPACES, '');
+    .replace(PUNCTUATION_AND_SPACES, ' ')
+    .trim();
+
+/** A monster picker reads "4 gob" as four of whatever "gob" finds. */
+export const splitCount = query => {
+  const [, count, text] = query.match(/^ *([1-9]\d*) ?[x×]? (.*)$/i) ?? [];
+  return count ? {count: Number(count), text} : {count: 1, text: query};
+};
