@@ -1,0 +1,30 @@
+import {FlashList} from '@shopify/flash-list';
+import {StyleSheet, View} from 'react-native';
+import {space} from 'theme/metrics';
+
+// A new first row must come into view, not push in above it.
+const FOLLOW_THE_TOP = {disabled: true};
+
+const Gap = () => <View style={styles.gap} />;
+
+const idOf = ({id}) => id;
+
+/** A long list of cards, of which only those in view are drawn. */
+const CardList = props => (
+  <FlashList
+    keyExtractor={idOf}
+    ItemSeparatorComponent={Gap}
+    keyboardShouldPersistTaps="handled"
+    onEndReachedThreshold={1}
+    maintainVisibleContentPosition={FOLLOW_THE_TOP}
+    contentContainerStyle={styles.content}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: space.lg, paddingBottom: space.lg},
+  gap: {height: space.sm},
+});
+
+export default CardList;

@@ -1,0 +1,51 @@
+import {Platform, TextInput} from 'react-native';
+import {useTheme} from 'theme/useTheme';
+import {useInputStyles} from './styles';
+
+const VERBATIM = {autoCapitalize: 'none', autoCorrect: false};
+
+// The right keyboard for each kind of text.
+const KINDS = {
+  text: {},
+  name: {autoCapitalize: 'words', autoCorrect: false},
+  prose: {multiline: true},
+  number: {
+    keyboardType: 'number-pad',
+    returnKeyType: 'done',
+    selectTextOnFocus: true,
+  },
+  // The iOS number pad has no minus key.
+  signed: {
+    keyboardType: Platform.select({
+      ios: 'numbers-and-punctuation',
+      default: 'numeric',
+    }),
+    selectTextOnFocus: true,
+  },
+  code: VERBATIM,
+  search: {...VERBATIM, returnKeyType: 'search'},
+  address: {...VERBATIM, keyboardType: 'url'},
+};
+
+const Input = ({label, kind = 'text', isInvalid, style, ...props}) => {
+  const styles = useInputStyles();
+  const colors = useTheme();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.accent}
+      {...KINDS[kind]}
+      {...props}
+      style={[
+        styles.box,
+        styles.text,
+        kind === 'prose' && styles.multiline,
+        isInvalid && styles.invalid,
+        style,
+      ]}
+    />
+  );
+};
+
+export default Input;

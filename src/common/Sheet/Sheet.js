@@ -1,0 +1,102 @@
+import {useContext, useEffect} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import ErrorText from 'common/ErrorText/ErrorText';
+import IconButton from 'common/IconButton/IconButton';
+import {Fill, Inline, Stack} from 'common/Layout/Layout';
+import {Caption, Heading} from 'common/Text/Text';
+import {radius, space} from 'theme/metrics';
+import {themedStyles} from 'theme/useTheme';
+import {SheetLayerContext, useSheet} from './useSheet';
+
+/**
+ * A bottom sheet's frame: a title, content that scrolls, and a docked footer.
+ * With `holdsList` it takes the full height and leaves scrolling to its child.
+ * With `holdsCards` it has the page's colour, for cards to stand on.
+ */
+const Sheet = ({
+  title,
+  caption,
+  footer,
+  error,
+  isDirty = false,
+  holdsList = false,
+  holdsCards = false,
+  children,
+}) => {
+  const styles = useStyles();
+  const sheet = useSheet();
+  const layer = useContext(SheetLayerContext);
+  const {bottom} = useSafeAreaInsets();
+
+  useEffect(() => {
+    layer.isDirty = isDirty;
+  }, [layer, isDirty]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={sheet.dismiss}
+      style={[
+        styles.sheet,
+        holdsList && styles.tall,
+        holdsCards && styles.page,
+        {paddingBottom: bottom + space.md},
+      ]}>
+      <Inline style={styles.header}>
+        <Fill>
+          <Heading role="heading" numberOfLines={2}>
+            {title}
+          </Heading>
+          {caption ? <Caption numberOfLines={2}>{caption}</Caption> : null}
+        </Fill>
+        <IconButton icon="close" label="Close" onPress={sheet.dismiss} />
+      </Inline>
+      {holdsList ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+      {(footer || error) && (
+        <Stack style={styles.footer}>
+          <ErrorText message={error} />
+          <Inline wrap>{footer}</Inline>
+        </Stack>
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  tall: {flex: 1},
+  page: {backgroundColor: colors.page},
+  header: {
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  content: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.xs,
+  },
+  footer: {paddingHorizontal: space.lg, paddingTop: space.sm},
+}));
+
+export default Sheet;

@@ -1,0 +1,85 @@
+import {useRef, useState} from 'react';
+import {View} from 'react-native';
+import {RectButton, Swipeable} from 'react-native-gesture-handler';
+import Icon from 'common/Icon/Icon';
+import {Tag} from 'common/Text/Text';
+import Touchable from 'common/Touchable/Touchable';
+import {radius, space} from 'theme/metrics';
+import {themedStyles} from 'theme/useTheme';
+
+/** A card that opens on a tap, and shows menu-style `actions` when swiped left. */
+const SwipeRow = ({label, actions, onPress, children}) => {
+  const styles = useStyles();
+  const swipeable = useRef(null);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  const choose = action => {
+    swipeable.current.close();
+    setIsRevealed(false);
+    action.onPress();
+  };
+
+  // The tray keeps its width for the gesture, but its buttons wait for a swipe.
+  const renderTray = () => (
+    <View style={[styles.tray, {width: actions.length * ACTION_WIDTH}]}>
+      {isRevealed &&
+        actions.map(action => (
+          <Touchable
+            key={action.title}
+            label={action.title}
+            onPress={() => choose(action)}
+            style={styles.action}>
+            <Icon name={action.icon} tone={action.tone} />
+            <Tag tone={action.tone}>{action.title}</Tag>
+          </Touchable>
+        ))}
+    </View>
+  );
+
+  const handleAccessibilityAction = ({nativeEvent}) =>
+    actions.find(({title}) => title === nativeEvent.actionName).onPress();
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={renderTray}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}>
+      {/* Unlike a Pressable, a RectButton does not take a swipe for a tap. */}
+      <RectButton
+        accessible
+        accessibilityRole="button"
+        accessibilityLabel={label}
+        accessibilityActions={actions.map(({title}) => ({
+          name: title,
+          label: title,
+        }))}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={onPress}
+        style={styles.card}>
+        <View style={styles.content}>{children}</View>
+      </RectButton>
+    </Swipeable>
+  );
+};
+
+const ACTION_WIDTH = 96;
+
+const useStyles = themedStyles(colors => ({
+  card: {borderRadius: radius.card, backgroundColor: colors.card},
+  content: {gap: space.xs, padding: space.md},
+  tray: {flexDirection: 'row'},
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    marginLeft: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+}));
+
+export default SwipeRow;
