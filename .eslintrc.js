@@ -99,7 +99,16 @@ module.exports = {
     'import/named': 'error',
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'import/no-duplicates': 'error',
-    'import/no-unresolved': ['error', {ignore: ['\\?url$']}],
+    // The resolver can't read Vite's export map or its `?url` imports.
+    'import/no-unresolved': ['error', {ignore: ['^vite$', '\\?url$']}],
+    'import/order': [
+      'error',
+      {
+        groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+        alphabetize: {order: 'asc', caseInsensitive: true},
+      },
+    ],
+    'no-unused-vars': ['error', {ignoreRestSiblings: true}],
     'react-native/no-color-literals': 'error',
   },
   overrides: [

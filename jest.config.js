@@ -1,4 +1,4 @@
-// These ship ES modules or JSX, so Babel has to run on them.
+// These ship ES modules, JSX or SVG files, which Jest has to transform.
 const UNCOMPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -8,6 +8,7 @@ const UNCOMPILED_PACKAGES = [
   '@op-engineering',
   '@sayem314',
   'immer',
+  'lucide-static',
   'marked',
   'react-redux',
   'standard-navigation',

@@ -1,3 +1,4 @@
+import FakeCloudStore from 'dev/FakeCloudStore';
 import {seededRandom} from './dice';
 import FakeCrashReporter from './FakeCrashReporter';
 import TestDatabase from './TestDatabase';
@@ -25,6 +26,12 @@ const createIds = () => {
   return () => `id-${++count}`;
 };
 
+const createCloud = () => {
+  const cloudStore = new FakeCloudStore();
+  const cloudServer = {issuer: '', clientId: '', folderUrl: ''};
+  return {cloudStore, cloudServer, network: cloudStore.network};
+};
+
 /** One phone's services. Starting the app twice on them is a restart. */
 export const createTestServices = overrides => ({
   database: new TestDatabase(),
@@ -34,6 +41,7 @@ export const createTestServices = overrides => ({
     pick: jest.fn(async () => null),
     clearCache: jest.fn(async () => {}),
   },
+  ...createCloud(),
   clipboard: {copy: jest.fn()},
   display: {keepAwake: jest.fn()},
   crashReporter: new FakeCrashReporter(),

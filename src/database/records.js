@@ -30,6 +30,12 @@ export const createRecordAccess = connection => {
     return rows.map(toRecord);
   };
 
+  /** One record, or null. */
+  const get = async (table, id) => {
+    const [record] = await select(table, 'WHERE id = ?', [id]);
+    return record ?? null;
+  };
+
   const toStatement = async ({table, put, patch, remove, sql, params = []}) => {
     if (put) {
       const {upsertSql, toParams} = await tableNamed(table);
@@ -61,5 +67,5 @@ export const createRecordAccess = connection => {
     }
   };
 
-  return {query, select, write};
+  return {query, select, get, write};
 };

@@ -5,9 +5,8 @@ const SERVER = {
   clientId: 'emberturn',
   folderUrl: 'https://cloud.example.com/dav',
 };
-const NOT_HTTPS = 'The folder address must start with https://.';
-const MALFORMED =
-  'The folder address must look like https://cloud.example.com/dav/backups.';
+const NOT_HTTPS = 'must start with https://';
+const MALFORMED = 'must look like https://cloud.example.com/dav/backups';
 
 const parse = values => cloudServerSchema.safeParse({...SERVER, ...values});
 const messageFor = values => parse(values).error.issues[0].message;
@@ -30,13 +29,9 @@ test.each([
   expect(parse({issuer}).data).toEqual(SERVER);
 });
 
-test.each([
-  ['issuer', 'Enter the sign-in address.'],
-  ['clientId', 'Enter the client ID.'],
-  ['folderUrl', 'Enter the folder address.'],
-])('%s is required', (field, message) => {
-  expect(messageFor({[field]: ' '})).toBe(message);
-  expect(messageFor({[field]: undefined})).toBe(message);
+test.each(['issuer', 'clientId', 'folderUrl'])('%s is required', field => {
+  expect(messageFor({[field]: ' '})).toBe('is required');
+  expect(messageFor({[field]: undefined})).toBe('is required');
 });
 
 test.each([
@@ -47,16 +42,13 @@ test.each([
   ['https://cloud.example.com:port', MALFORMED],
   ['https://gm:password@cloud.example.com', MALFORMED],
   ['https://cloud.example.com/one\ntwo', MALFORMED],
-  [
-    'https://cloud.example.com/files?dir=/Games',
-    "The folder address can't contain ? or #.",
-  ],
+  ['https://cloud.example.com/files?dir=/Games', "can't contain ? or #"],
 ])('%j is refused with its reason', (folderUrl, message) => {
   expect(messageFor({folderUrl})).toBe(message);
 });
 
 test('an address has at most 2,000 characters', () => {
   expect(messageFor({issuer: `https://${'a.'.repeat(100000)}!`})).toBe(
-    'The sign-in address can have up to 2,000 characters.',
+    'must be at most 2,000 characters',
   );
 });

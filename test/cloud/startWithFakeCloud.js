@@ -1,4 +1,3 @@
-import FakeCloudStore from 'dev/FakeCloudStore';
 import {connectCloud, watchNetwork} from 'store/actions';
 import {createTestServices} from 'test/services';
 import {startStore} from 'test/startStore';
@@ -10,16 +9,9 @@ export const SERVER = {
 };
 
 export const startWithFakeCloud = async (cloudServer = SERVER) => {
-  const cloud = new FakeCloudStore();
-  const app = await startStore(
-    createTestServices({
-      cloudStore: cloud,
-      network: cloud.network,
-      cloudServer,
-    }),
-  );
+  const app = await startStore(createTestServices({cloudServer}));
   const stopWatching = app.dispatch(watchNetwork());
-  return {...app, cloud, stopWatching};
+  return {...app, cloud: app.services.cloudStore, stopWatching};
 };
 
 export const startConnected = async () => {

@@ -71,6 +71,13 @@ export default [
     attunement BOOLEAN NOT NULL,
     text TEXT NOT NULL
   )`,
+  // These hold all that a list shows, so a search never reads rules text.
+  `CREATE INDEX monsterSummaries ON monsters
+    (searchName, source, crValue, type, subtype, size, cr, xp, name, id)`,
+  `CREATE INDEX spellSummaries ON spells
+    (searchName, source, level, classes, school, duration, concentration, name, id)`,
+  `CREATE INDEX itemSummaries ON items
+    (searchName, source, type, rarity, name, id)`,
   ...['monsters', 'spells', 'items'].flatMap(readOnlyTriggers),
   `CREATE TABLE conditions (
     id TEXT PRIMARY KEY NOT NULL,

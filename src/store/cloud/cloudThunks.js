@@ -1,4 +1,3 @@
-import {cloudServerSchema} from 'formats/cloudServerSchema';
 import {MAX_IMPORT_BYTES} from 'rules/limits';
 import Refusal from 'rules/Refusal';
 import {reportError} from 'store/preferences/preferencesThunks';
@@ -88,23 +87,15 @@ export const needsCloudServer =
   (_, __, {cloudServer: {issuer, clientId, folderUrl}}) =>
     !(issuer && clientId && folderUrl);
 
-// Saved before signing in, so that a failed attempt costs no retyping.
-const rememberServer = formValues => async dispatch => {
-  const {data, error} = cloudServerSchema.safeParse(formValues);
-  if (error) {
-    throw new Refusal(error.issues[0].message);
-  }
-  await dispatch(saveSettings({cloudServer: data}));
-  return data;
-};
-
 /** Gives false when the user denies access or closes the browser. */
 export const connectCloud =
-  (formValues = {}) =>
+  typedServer =>
   async (dispatch, _, {cloudServer}) => {
-    const server = dispatch(needsCloudServer())
-      ? await dispatch(rememberServer(formValues))
-      : cloudServer;
+    if (typedServer) {
+      // Saved before signing in, so that a failed attempt costs no retyping.
+      await dispatch(saveSettings({cloudServer: typedServer}));
+    }
+    const server = typedServer ?? cloudServer;
     const cloudTokenRef = await dispatch(
       callServer(cloudStore => cloudStore.connect(server)),
     );

@@ -22,3 +22,9 @@ export const reportError =
       crashReporter.report(error);
     }
   };
+
+/** Forgetting a tab loses nothing, so a failure is not worth a message. */
+export const rememberTab = lastTab => dispatch =>
+  dispatch(savePreferences({lastTab})).catch(error =>
+    dispatch(reportError(error)),
+  );

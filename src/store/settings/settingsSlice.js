@@ -6,7 +6,6 @@ const initialState = {
   cloudServer: null,
   cloudFileHash: null,
   lastExportAt: null,
-  lastPartyId: null,
   difficultyMethod: '2014',
   groupInitiative: false,
   rollHitPoints: false,

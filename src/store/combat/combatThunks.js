@@ -1,0 +1,82 @@
+import {endedNotice} from 'rules/effects';
+import {applyDiff, diffFights} from 'rules/fightDiff';
+import Refusal from 'rules/Refusal';
+import {dotted} from 'rules/wording';
+import {databaseJob} from 'store/databaseJob';
+import {writeWithRolls} from 'store/dice/diceQueries';
+import {
+  fightChanges,
+  readFight,
+  readFightLog,
+  readLastAction,
+  readNewestLogLine,
+  withStatBlocks,
+} from './combatQueries';
+import {selectFight} from './combatSelectors';
+import {fightStored} from './combatSlice';
+
+export const loadFight = encounterId =>
+  databaseJob(async ({db, dispatch}) => {
+    const fight = await readFight(db, encounterId);
+    dispatch(
+      fightStored({fight, lastAction: await readLastAction(db, encounterId)}),
+    );
+  });
+
+/**
+ * Applies an action from rules/ to the open fight, and saves it together with
+ * the log line that can take it back. Gives `{label, notice}`.
+ */
+export const playFight = (encounterId, action, input) =>
+  databaseJob(async job => {
+    const before = selectFight(job.getState(), encounterId);
+    const outcome = action(before, input, job);
+    const fight = await withStatBlocks(job.db, outcome.fight);
+    const notice = endedNotice(before, fight);
+    const label = dotted(outcome.label, notice);
+    const line = {
+      encounterId,
+      round: fight.round,
+      label,
+      undo: diffFights(fight, before),
+    };
+    await writeWithRolls(
+      job,
+      [
+        ...fightChanges(before, fight, job.now()),
+        {table: 'fightLog', put: [line]},
+      ],
+      outcome.rolls,
+    );
+    job.dispatch(fightStored({fight, lastAction: {label, canUndo: true}}));
+    return {label, notice};
+  });
+
+/** Gives the label of the action that was taken back. */
+export const undoLastAction = encounterId =>
+  databaseJob(async ({db, dispatch, getState, now}) => {
+    const line = await readNewestLogLine(db, encounterId);
+    if (!line?.undo) {
+      throw new Refusal('Nothing to undo');
+    }
+    const before = selectFight(getState(), encounterId);
+    const fight = await withStatBlocks(db, applyDiff(before, line.undo));
+    await db.write([
+      ...fightChanges(before, fight, now()),
+      {table: 'fightLog', remove: [line.id]},
+    ]);
+    dispatch(
+      fightStored({fight, lastAction: await readLastAction(db, encounterId)}),
+    );
+    return line.label;
+  });
+
+/** Every line of a fight's log, newest first. */
+export const loadFightLog = encounterId =>
+  databaseJob(({db}) => readFightLog(db, encounterId));
+
+export const keepScreenAwake =
+  isOn =>
+  (_, __, {display}) => {
+    display.keepAwake(isOn);
+  };

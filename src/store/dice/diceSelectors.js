@@ -1,0 +1,1 @@
+export const selectRolls = state => state.dice;

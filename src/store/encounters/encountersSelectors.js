@@ -1,0 +1,1 @@
+export const selectEncounter = (state, id) => state.encounters[id];

@@ -1,0 +1,22 @@
+import {TRACKER_ID, trackerFight} from 'rules/tracker';
+import {effectChanges, readEffects} from 'store/combat/effectQueries';
+
+export const readTracker = async db => {
+  const stored = await db.get('playerTracker', TRACKER_ID);
+  const effects = await readEffects(db, null);
+  return trackerFight({...stored, effects: effects.get(TRACKER_ID) ?? []});
+};
+
+export const trackerChanges = (before, after) => {
+  const [player] = after.combatants;
+  return [
+    {
+      table: 'playerTracker',
+      put: [{...player, characterName: player.displayName, round: after.round}],
+    },
+    ...effectChanges(before, after, {
+      encounterId: null,
+      ownerType: 'playerTracker',
+    }),
+  ];
+};

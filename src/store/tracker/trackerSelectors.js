@@ -1,0 +1,2 @@
+/** The tracker as a fight of one, or null until it is loaded. */
+export const selectTracker = state => state.tracker;
