@@ -1,0 +1,63 @@
+import {Text} from 'react-native';
+import {useRoll} from 'hooks/useRoll';
+import {fonts} from 'theme/metrics';
+import {themedStyles} from 'theme/useTheme';
+
+const NO_BREAK = '\u00a0';
+
+/** Runs of rules text, to go inside a type component. Dice roll and spells open. */
+const Spans = ({spans, rollLabel, onOpenSpell}) => {
+  const styles = useStyles();
+  const roll = useRoll();
+
+  return spans.map((span, index) => {
+    const emphasis = [
+      span.isItalic && styles.italic,
+      span.isBold && styles.bold,
+    ];
+    if (span.roll) {
+      return (
+        <Text
+          key={index}
+          role="button"
+          aria-label={`Roll ${span.text}`}
+          onPress={() => roll(span.roll, rollLabel)}
+          style={styles.roll}>
+          {` ${span.text} `.replaceAll(' ', NO_BREAK)}
+        </Text>
+      );
+    }
+    if (span.spellId) {
+      return (
+        <Text
+          key={index}
+          role="link"
+          onPress={() => onOpenSpell(span.spellId)}
+          style={[emphasis, styles.link]}>
+          {span.text}
+        </Text>
+      );
+    }
+    return span.isItalic || span.isBold ? (
+      <Text key={index} style={emphasis}>
+        {span.text}
+      </Text>
+    ) : (
+      span.text
+    );
+  });
+};
+
+const useStyles = themedStyles(colors => ({
+  italic: {fontFamily: fonts.italic},
+  bold: {fontFamily: fonts.semiBold},
+  roll: {
+    fontFamily: fonts.semiBold,
+    color: colors.accent,
+    backgroundColor: colors.tint,
+    borderRadius: 6,
+  },
+  link: {color: colors.accent, textDecorationLine: 'underline'},
+}));
+
+export default Spans;

@@ -1,0 +1,26 @@
+import {useState} from 'react';
+import {useQuery} from './useQuery';
+
+const FIRST_PAGE = 30;
+
+/**
+ * `useQuery` for a `{count, rows}` list. The first page comes at once whatever
+ * the list's size, and `loadRest` brings the others when the user scrolls.
+ */
+export const usePagedQuery = (load, input = {}) => {
+  const inputText = JSON.stringify(input);
+  const [scrolledInput, setScrolledInput] = useState(null);
+  const isScrolled = scrolledInput === inputText;
+  const query = useQuery(
+    load,
+    isScrolled ? input : {...input, limit: FIRST_PAGE},
+  );
+
+  const loadRest = () => {
+    if (query.data.rows.length < query.data.count) {
+      setScrolledInput(inputText);
+    }
+  };
+
+  return {...query, loadRest};
+};

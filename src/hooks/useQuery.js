@@ -1,0 +1,30 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {LOAD_FAILED} from 'common/Attempt/failureMessage';
+
+/**
+ * Dispatches `load(input)` when the screen comes into view and when the input
+ * changes. The last `data` stays until new data comes, and a reply to an
+ * outdated request is dropped. `status` is 'loading', 'loaded' or 'failed'.
+ */
+export const useQuery = (load, input = null) => {
+  const dispatch = useDispatch();
+  const [result, setResult] = useState({status: 'loading'});
+  const latest = useRef(0);
+  // Compared as text, so that callers can pass an object literal.
+  const inputText = JSON.stringify(input);
+
+  const reload = useCallback(() => {
+    const request = ++latest.current;
+    const settle = next => request === latest.current && setResult(next);
+    dispatch(load(JSON.parse(inputText))).then(
+      data => settle({status: 'loaded', data}),
+      () => settle({status: 'failed', error: LOAD_FAILED}),
+    );
+  }, [dispatch, load, inputText]);
+
+  useFocusEffect(reload);
+
+  return {...result, reload};
+};
