@@ -1,0 +1,37 @@
+import {StyleSheet} from 'react-native';
+import CardList from 'common/CardList/CardList';
+import Hint from 'common/Hint/Hint';
+import Sheet from 'common/Sheet/Sheet';
+import {Body, Subheading} from 'common/Text/Text';
+import {useQuery} from 'hooks/useQuery';
+import {loadFightLog} from 'store/actions';
+import {space} from 'theme/metrics';
+
+const FightLogSheet = ({encounterId}) => {
+  const {data: lines, error} = useQuery(loadFightLog, encounterId);
+
+  const renderItem = ({item, index}) => (
+    <>
+      {item.round !== lines[index - 1]?.round && (
+        <Subheading role="heading" tone="accent" style={styles.round}>
+          Round {item.round}
+        </Subheading>
+      )}
+      <Body>{item.label}</Body>
+    </>
+  );
+
+  return (
+    <Sheet holdsList title="Fight log" caption="Newest first" error={error}>
+      <CardList
+        data={lines}
+        renderItem={renderItem}
+        ListEmptyComponent={lines && <Hint>Nothing has happened yet.</Hint>}
+      />
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({round: {paddingVertical: space.xs}});
+
+export default FightLogSheet;

@@ -1,0 +1,39 @@
+import Button from 'common/Button/Button';
+import {Fill, Inline} from 'common/Layout/Layout';
+import {Caption, Label} from 'common/Text/Text';
+import {
+  keepConcentration,
+  loseConcentration,
+  pendingConcentrationSave,
+} from 'rules/concentration';
+
+/** Shows only while someone owes a concentration save. */
+const ConcentrationPrompt = ({fight, onPlay}) => {
+  const save = pendingConcentrationSave(fight);
+  return (
+    save && (
+      <Inline>
+        <Fill accessible role="alert">
+          <Label tone="caution">Con save, DC {save.dc}</Label>
+          <Caption>
+            {save.displayName} is concentrating on {save.spell}
+          </Caption>
+        </Fill>
+        <Button
+          title="Kept"
+          label="Kept concentration"
+          variant="outline"
+          onPress={() => onPlay(keepConcentration, save)}
+        />
+        <Button
+          title="Lost"
+          label="Lost concentration"
+          variant="danger"
+          onPress={() => onPlay(loseConcentration, save)}
+        />
+      </Inline>
+    )
+  );
+};
+
+export default ConcentrationPrompt;

@@ -1,0 +1,4 @@
+import {countOf} from 'rules/wording';
+
+export const timeLeft = ({roundsLeft}) =>
+  roundsLeft === null ? 'Until removed' : countOf(roundsLeft, 'round');
