@@ -1,0 +1,66 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {useAttempt} from 'common/Attempt/useAttempt';
+import Button from 'common/Button/Button';
+import Card from 'common/Card/Card';
+import ErrorText from 'common/ErrorText/ErrorText';
+import {Inline} from 'common/Layout/Layout';
+import {useSheet} from 'common/Sheet/useSheet';
+import {Body, Caption} from 'common/Text/Text';
+import ImportSheet from 'components/Import/ImportSheet';
+import {exportToFile, pickImportFile} from 'store/actions';
+import {selectSettings} from 'store/selectors';
+
+const MOMENT = {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+};
+
+const FilesCard = () => {
+  const dispatch = useDispatch();
+  const sheet = useSheet();
+  const {attempt, error} = useAttempt();
+  const {lastExportAt} = useSelector(selectSettings);
+
+  const importFile = async () => {
+    const file = await dispatch(pickImportFile());
+    if (file) {
+      sheet.open(<ImportSheet file={file} />);
+    }
+  };
+
+  return (
+    <Card title="Files">
+      <Body tone="muted">
+        {lastExportAt
+          ? `Last export: ${new Date(lastExportAt).toLocaleString(
+              undefined,
+              MOMENT,
+            )}`
+          : 'Nothing exported yet'}
+      </Body>
+      <Inline wrap>
+        <Button
+          grow
+          title="Export to file"
+          variant="outline"
+          onPress={() => attempt(() => dispatch(exportToFile()))}
+        />
+        <Button
+          grow
+          title="Import from file"
+          variant="outline"
+          onPress={() => attempt(importFile, "Couldn't read this file")}
+        />
+      </Inline>
+      <ErrorText message={error} />
+      <Caption>
+        Import also reads Open5e, Fight Club 5 and Improved Initiative files.
+      </Caption>
+    </Card>
+  );
+};
+
+export default FilesCard;

@@ -1,0 +1,14 @@
+export {default as Combat} from './Combat/Combat';
+export {default as Compendium} from './Compendium/Compendium';
+export {default as EncounterEditor} from './EncounterEditor/EncounterEditor';
+export {default as EncounterList} from './EncounterList/EncounterList';
+export {default as EntryDetail} from './EntryDetail/EntryDetail';
+export {default as EntryForm} from './EntryForm/EntryForm';
+export {default as Licences} from './Licences/Licences';
+export {default as MonsterPicker} from './MonsterPicker/MonsterPicker';
+export {default as PartyEditor} from './Parties/PartyEditor';
+export {default as PartyList} from './Parties/PartyList';
+export {default as PlayerTracker} from './PlayerTracker/PlayerTracker';
+export {default as Settings} from './Settings/Settings';
+export {default as Startup} from './Startup/Startup';
+export {default as Tools} from './Tools/Tools';

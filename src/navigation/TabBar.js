@@ -1,0 +1,81 @@
+import {View} from 'react-native';
+import Icon from 'common/Icon/Icon';
+import {Caption} from 'common/Text/Text';
+import Touchable from 'common/Touchable/Touchable';
+import {TOUCH_SIZE, column, radius, space} from 'theme/metrics';
+import {themedStyles} from 'theme/useTheme';
+import {TABS} from './tabs';
+import {useIsKeyboardOpen} from './useIsKeyboardOpen';
+
+const TabBar = ({state, navigation, insets}) => {
+  const styles = useStyles();
+  if (useIsKeyboardOpen()) {
+    return null;
+  }
+
+  const handlePress = (route, isActive) => {
+    // On the active tab, this event returns its stack to the first screen.
+    navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!isActive) {
+      navigation.navigate(route.name);
+    }
+  };
+
+  return (
+    <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({name, title, icon}, index) => {
+          const isActive = index === state.index;
+          const tone = isActive ? 'onEmber' : 'tabIdle';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={title}
+              aria-selected={isActive}
+              onPress={() => handlePress(state.routes[index], isActive)}
+              style={[styles.tab, isActive && styles.active]}>
+              <Icon name={icon} size={22} tone={tone} />
+              <Caption
+                tone={tone}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.title}>
+                {title}
+              </Caption>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  bar: {backgroundColor: colors.tabBar},
+  tabs: {
+    ...column,
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+  },
+  // Tabs are as wide as their titles need, so five fit a 320-point phone unclipped.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_SIZE - space.xs,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+  },
+  active: {backgroundColor: colors.ember},
+  title: {fontSize: 10},
+}));
+
+export default TabBar;
