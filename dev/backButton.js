@@ -1,0 +1,15 @@
+import {BackHandler} from 'react-native';
+
+/** A browser has no Android back button, so Escape stands in for it on sheets. */
+export const standInForBackButton = () => {
+  const handlers = new Set();
+  BackHandler.addEventListener = (_, handler) => {
+    handlers.add(handler);
+    return {remove: () => handlers.delete(handler)};
+  };
+  window.addEventListener('keyup', ({key}) => {
+    if (key === 'Escape') {
+      [...handlers].reverse().some(handler => handler());
+    }
+  });
+};
