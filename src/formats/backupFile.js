@@ -2,7 +2,12 @@ import {ENTRY_KINDS} from 'rules/entries';
 import {MAX_IMPORT_RECORDS} from 'rules/limits';
 import Refusal from 'rules/Refusal';
 import {wholeNumber} from './fields';
-import {isTooLarge, RECORD_LIMIT, SIZE_LIMIT} from './fileLimits';
+import {
+  isTooLarge,
+  RECORD_LIMIT,
+  refuseIfTooMany,
+  SIZE_LIMIT,
+} from './fileLimits';
 
 const FORMAT = 1;
 const MAX_FILE_NAME_LETTERS = 50;
@@ -48,6 +53,7 @@ export const readBackup = json => {
     if (!Array.isArray(values)) {
       throw new Refusal(`"${kind}" must be a list, in square brackets.`);
     }
+    refuseIfTooMany(values);
     return values.map(value => ({kind, value}));
   });
 };

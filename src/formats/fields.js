@@ -132,7 +132,8 @@ export const optionalId = fromText(
 
 /** Gives the date in UTC, or undefined when it is blank. */
 export const optionalDate = fromText(
-  text => text.replace(' ', 'T') || undefined,
+  text =>
+    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2') || undefined,
   z
     .union(
       [z.iso.datetime({offset: true, local: true}), z.iso.date()],

@@ -1,10 +1,10 @@
-import {MAX_IMPORT_RECORDS, MAX_NAME_LENGTH} from 'rules/limits';
+import {MAX_NAME_LENGTH} from 'rules/limits';
 import Refusal from 'rules/Refusal';
 import {byKind, readBackup} from './backupFile';
 import {encounterSchema, partySchema} from './encounterSchemas';
 import {ENTRY_SCHEMAS} from './entrySchemas';
 import {requiredText} from './fields';
-import {isTooLarge, NOT_UTF8, RECORD_LIMIT, TOO_LARGE} from './fileLimits';
+import {isTooLarge, NOT_UTF8, refuseIfTooMany, TOO_LARGE} from './fileLimits';
 import {readFightClub} from './otherTools/fightClub';
 import {readImprovedInitiative} from './otherTools/improvedInitiative';
 import {readOpen5e} from './otherTools/open5e';
@@ -43,10 +43,13 @@ const findRecords = ({name, text}) => {
   const fileSource = sourceFromFileName(name);
   const opening = text.trimStart().charAt(0);
   if (opening === '<') {
+    // XML is slow to parse, so its records are counted first.
+    refuseIfTooMany(text.match(/<(monster|spell|item)\b/g) ?? []);
     return readFightClub(parseXml(text), fileSource);
   }
-  if (opening === '{' || opening === '[') {
+  if (['{', '[', '/'].includes(opening)) {
     const json = parseJson(text);
+    refuseIfTooMany(Array.isArray(json) ? json : []);
     return (
       readBackup(json) ??
       readOpen5e(json, fileSource) ??
@@ -95,9 +98,7 @@ export const readImportFile = file => {
   if (!found) {
     throw new Refusal(UNKNOWN_FORMAT);
   }
-  if (found.length > MAX_IMPORT_RECORDS) {
-    throw new Refusal(`This file is too long. The limit is ${RECORD_LIMIT}.`);
-  }
+  refuseIfTooMany(found);
   return byKind(kind =>
     found
       .filter(each => each.kind === kind)

@@ -61,12 +61,20 @@ test.each(['format-1.json', 'fight-club.xml'])(
 );
 
 test('the commas and comments that editing leaves do no harm', () => {
-  const {monsters} = read(`{"format": "1", "monsters": [
-    // For Tuesday
+  const {monsters} = read(`// For Tuesday
+  {"format": "1", "monsters": [
     {"name": "Ash Rat", "ac": 12, "hp": 9, "cr": 0.5, "mood": "cross",},
   ]}`);
 
   expect(monsters[0].record).toMatchObject(aMonster());
+});
+
+test('brackets inside text are not nesting', () => {
+  const monster = aMonster({description: `\\"${'['.repeat(100)}`});
+
+  expect(
+    readImportFile(backupOf({monsters: [monster]})).monsters[0].record,
+  ).toMatchObject(monster);
 });
 
 const fightWith = fields => ({

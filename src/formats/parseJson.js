@@ -2,11 +2,26 @@ import JSON5 from 'json5';
 import Refusal from 'rules/Refusal';
 import {MAX_DEPTH, TOO_DEEP} from './fileLimits';
 
-const isDeeperThan = (levels, value) =>
-  typeof value === 'object' &&
-  value !== null &&
-  (levels === 0 ||
-    Object.values(value).some(child => isDeeperThan(levels - 1, child)));
+const DEPTH_STEPS = {'[': 1, '{': 1, ']': -1, '}': -1};
+
+// A parser would build millions of nested lists before anyone could refuse them.
+const refuseIfTooDeep = text => {
+  let depth = 0;
+  let isInString = false;
+  for (const [mark] of text.matchAll(/\\.|["[\]{}\n]/g)) {
+    if (mark === '"') {
+      isInString = !isInString;
+    } else if (mark === '\n') {
+      // A missing quote must not turn the rest of the file inside out.
+      isInString = false;
+    } else if (!isInString) {
+      depth += DEPTH_STEPS[mark] ?? 0;
+    }
+    if (depth > MAX_DEPTH) {
+      throw new Refusal(TOO_DEEP);
+    }
+  }
+};
 
 const cutOff = text =>
   new Refusal(
@@ -29,24 +44,14 @@ const parseEdited = text => {
   }
 };
 
-const parse = text => {
+export const parseJson = text => {
+  refuseIfTooDeep(text);
   try {
     return JSON.parse(text.trim());
-  } catch (error) {
-    if (error instanceof RangeError) {
-      throw new Refusal(TOO_DEEP);
-    }
-    if (/end of (JSON )?input|unterminated/i.test(error.message)) {
+  } catch ({message}) {
+    if (/end of (JSON )?input|unterminated/i.test(message)) {
       throw cutOff(text);
     }
     return parseEdited(text);
   }
-};
-
-export const parseJson = text => {
-  const json = parse(text);
-  if (isDeeperThan(MAX_DEPTH, json)) {
-    throw new Refusal(TOO_DEEP);
-  }
-  return json;
 };

@@ -80,6 +80,7 @@ export const labelled = (label, value) =>
  */
 export const tidyMarkdown = text => {
   const lines = text
+    .replaceAll('\u00a0', ' ')
     .replace(LINK, '$1')
     .split('\n')
     .map(line => line.trim().replace(/^•\s*/, '- '))

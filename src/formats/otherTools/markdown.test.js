@@ -25,6 +25,7 @@ test.each([
     '|d4|\n|-|\n|1|Eel|',
     '| d4 |  |\n| --- | --- |\n| 1 | Eel |',
   ],
+  ['a no-break space is a space', '+4 to\u00a0hit', '+4 to hit'],
   ['an indent starts a paragraph', 'One.\n    Two.', 'One.\n\nTwo.'],
   [
     'bullets become a list that ends',

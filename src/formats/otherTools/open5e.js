@@ -103,10 +103,12 @@ const kindOf = entry =>
     TELLTALES[kind].some(field => entry?.[field] !== undefined),
   );
 
+const isApiEntry = row => row?.slug && (row.document__slug || kindOf(row));
+
 /** Reads a book file, a saved page of the v1 API, or one entry from it. */
 export const readOpen5e = (json, fileSource) => {
   const rows = [json.results ?? json].flat();
-  if (!rows.some(row => isBookRow(row) || (row?.slug && row.name))) {
+  if (!rows.some(row => isBookRow(row) || isApiEntry(row))) {
     return null;
   }
   const translators = translatorsFor(fileSource);

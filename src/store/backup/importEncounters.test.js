@@ -39,6 +39,17 @@ test('an encounter whose monster is unknown is skipped with that reason', async 
   ]);
 });
 
+test("an encounter is skipped when only a combatant's monster is unknown", async () => {
+  const {importFile} = await startWithFiles();
+  const combatants = [{kind: 'monster', displayName: 'Rat', refId: 'rat'}];
+
+  const {skipped} = await importFile(
+    backupOf({encounters: [{name: 'Ford', combatants}]}),
+  );
+
+  expect(skipped).toEqual(['Encounter 1 (Ford): monster "rat" is unknown']);
+});
+
 test('an encounter whose effect names a stranger is skipped', async () => {
   const lists = fullLists();
   lists.encounters[0].combatants[0].effects[0].casterId = 'bard';

@@ -1,11 +1,12 @@
 import {byKind} from 'formats/backupFile';
 
 const brokenLinkIn = (encounter, isKnown) => {
-  const entry = encounter.monsters.find(
-    ({monsterId}) => !isKnown('monsters', monsterId),
-  );
-  if (entry) {
-    return `monster "${entry.monsterId}" is unknown`;
+  const monsterId = [
+    ...encounter.monsters.map(entry => entry.monsterId),
+    ...encounter.combatants.map(({kind, refId}) => kind === 'monster' && refId),
+  ].find(id => id && !isKnown('monsters', id));
+  if (monsterId) {
+    return `monster "${monsterId}" is unknown`;
   }
   const combatantIds = new Set(encounter.combatants.map(({id}) => id));
   const stranger = encounter.combatants
