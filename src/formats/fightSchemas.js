@@ -96,7 +96,9 @@ export const attackSchema = record({
   natural: wholeNumber(1, 20),
   toHit: wholeNumber(-MAX_TALLY, MAX_TALLY),
   damage,
-  options: list(record({label: line, replaces: flag, isOn: flag, damage})),
+  options: list(
+    record({label: line, replaces: flag, isOn: flag, damage, group: line}),
+  ),
 });
 
 export const xpAwardSchema = record({

@@ -1,5 +1,6 @@
 import {byKind} from 'formats/backupFile';
 import {ENTRY_KINDS} from 'rules/entries';
+import {FOLLOW_IN_DRAFTS} from 'store/parties/partiesQueries';
 import {encounterRows} from './encounterRows';
 import {importCharacters} from './importCharacters';
 
@@ -49,6 +50,8 @@ export const importChanges = ({matches, stored, onConflict}, {newId, now}) => {
     ...ENTRY_KINDS.map(table => ({table, put: records[table]})),
     {table: 'parties', put: records.parties},
     ...characterChanges,
+    // Before the file's own drafts, which stay as they are written.
+    ...(records.parties.length > 0 ? [FOLLOW_IN_DRAFTS] : []),
     // A replaced encounter takes its rows and its undo history with it.
     {
       table: 'encounters',

@@ -54,6 +54,24 @@ test('drafts stay linked to a party that is replaced', async () => {
   expect(linksOf((await exportLists()).encounters[0])).toEqual(idsOf(party));
 });
 
+test("the phone's drafts follow a party that was levelled up in a file", async () => {
+  const {importFile, exportLists} = await startWithFiles({
+    encounters: [draft],
+    parties: [party],
+  });
+
+  await importFile(
+    backupOf({
+      parties: [{...party, characters: [{...cleric, level: 4}, rogue]}],
+    }),
+  );
+
+  expect((await exportLists()).encounters[0].party).toMatchObject([
+    {level: 4},
+    {level: 3},
+  ]);
+});
+
 test('a character taken out of the file stays in encounters as a one-off', async () => {
   const {importFile, exportLists} = await startWithFiles({parties: [party]});
 
