@@ -108,7 +108,10 @@ module.exports = {
         alphabetize: {order: 'asc', caseInsensitive: true},
       },
     ],
-    'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+    'no-unused-vars': [
+      'error',
+      {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+    ],
     'react-native/no-color-literals': 'error',
   },
   overrides: [

@@ -7,9 +7,10 @@ export const standInForBackButton = () => {
     handlers.add(handler);
     return {remove: () => handlers.delete(handler)};
   };
-  window.addEventListener('keyup', ({key}) => {
+  const handleKey = ({key}) => {
     if (key === 'Escape') {
       [...handlers].reverse().some(handler => handler());
     }
-  });
+  };
+  window.addEventListener('keydown', handleKey, {capture: true});
 };

@@ -37,7 +37,9 @@ export const createBrowserDatabase = () => ({
     };
 
     const executeBatch = async statements => {
+      const start = performance.now();
       await connection.executeBatch(statements);
+      performance.measure('database batch', {start});
       journal.push({number: ++count, statements});
       clearTimeout(timer);
       if (statements.flatMap(([, rows]) => rows).length > MAX_JOURNAL_ROWS) {
@@ -59,6 +61,7 @@ export const createBrowserDatabase = () => ({
       localStorage.setItem(JOURNAL, JSON.stringify(journal)),
     );
 
+    performance.mark('database open');
     return {...connection, executeBatch};
   },
 });

@@ -92,7 +92,8 @@ export default defineConfig(({mode}) => {
       outDir: '../build/preview',
       emptyOutDir: true,
       chunkSizeWarningLimit: 2000,
-      rolldownOptions: {moduleTypes},
+      // "use client" is for server rendering, and means nothing here.
+      rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
     },
     server: address,
     preview: address,

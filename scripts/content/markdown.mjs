@@ -5,6 +5,8 @@ export const capitalize = text => text[0].toUpperCase() + text.slice(1);
 
 /** `[fault, repair]`, applied in this order. */
 const REPAIRS = [
+  // A typed dash, but not a table's rule.
+  [/(?<![-:])--(?![-:])/g, '—'],
   // Scanning slips: doubled spaces, " ." and a sentence split over paragraphs.
   [/ {2,}/g, ' '],
   [/ \.(?!\.)/g, '.'],

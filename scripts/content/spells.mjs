@@ -1,6 +1,6 @@
 import {correctFields, correctWording} from './correct.mjs';
-import {RESTATED, WORDING} from './corrections/spellText.mjs';
 import {FIELDS} from './corrections/spells.mjs';
+import {RESTATED, WORDING} from './corrections/spellText.mjs';
 import {toBundledEntry} from './entry.mjs';
 import {repairMarkdown} from './markdown.mjs';
 

@@ -1,11 +1,11 @@
 import {View} from 'react-native';
+import {useIsKeyboardOpen} from 'common/AppFrame/useIsKeyboardOpen';
 import Icon from 'common/Icon/Icon';
 import {Caption} from 'common/Text/Text';
 import Touchable from 'common/Touchable/Touchable';
 import {TOUCH_SIZE, column, radius, space} from 'theme/metrics';
 import {themedStyles} from 'theme/useTheme';
 import {TABS} from './tabs';
-import {useIsKeyboardOpen} from './useIsKeyboardOpen';
 
 const TabBar = ({state, navigation, insets}) => {
   const styles = useStyles();

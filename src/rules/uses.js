@@ -2,6 +2,9 @@ import {parseDice, rollDice} from './dice';
 import {activeCombatant, findCombatant, updateCombatant} from './fight';
 import Refusal from './Refusal';
 
+/** Legendary actions and Legendary Resistance, spent on others' turns. */
+export const isLegendary = ({name}) => /^legendary/i.test(name);
+
 const replaceUse = (fight, id, changed) =>
   updateCombatant(fight, id, ({uses}) => ({
     uses: uses.map(use => (use.name === changed.name ? changed : use)),

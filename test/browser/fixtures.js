@@ -15,6 +15,7 @@ const test = base.extend({
       request => request.url().includes(baseURL) || faults.push(request.url()),
     );
     await page.goto('/');
+    await page.getByRole('tablist').waitFor();
 
     await provide(new Phone(page));
 

@@ -4,9 +4,16 @@ import IconButton from 'common/IconButton/IconButton';
 import Input from 'common/Input/Input';
 import {TOUCH_SIZE, space} from 'theme/metrics';
 
-const SearchField = ({label, placeholder = label, value, onChangeText}) => (
+const SearchField = ({
+  ref,
+  label,
+  placeholder = label,
+  value,
+  onChangeText,
+}) => (
   <View style={styles.field}>
     <Input
+      ref={ref}
       kind="search"
       label={label}
       placeholder={placeholder}

@@ -9,9 +9,15 @@ import {radius, space} from 'theme/metrics';
 import {themedStyles} from 'theme/useTheme';
 import {SheetLayerContext, useSheet} from './useSheet';
 
+const ROW_HEIGHT = 62;
+const SCREENFUL = 20;
+
+// A list can't size itself, so it asks for about what it needs, plus a spare row.
+const heightFor = rows => (Math.min(rows, SCREENFUL) + 1) * ROW_HEIGHT;
+
 /**
  * A bottom sheet's frame: a title, content that scrolls, and a docked footer.
- * With `holdsList` it takes the full height and leaves scrolling to its child.
+ * With `listLength` its child is a list of that many rows, and scrolls itself.
  * With `holdsCards` it has the page's colour, for cards to stand on.
  */
 const Sheet = ({
@@ -20,7 +26,7 @@ const Sheet = ({
   footer,
   error,
   isDirty = false,
-  holdsList = false,
+  listLength,
   holdsCards = false,
   children,
 }) => {
@@ -41,7 +47,6 @@ const Sheet = ({
       onAccessibilityEscape={sheet.dismiss}
       style={[
         styles.sheet,
-        holdsList && styles.tall,
         holdsCards && styles.page,
         {paddingBottom: bottom + space.md},
       ]}>
@@ -54,8 +59,10 @@ const Sheet = ({
         </Fill>
         <IconButton icon="close" label="Close" onPress={sheet.dismiss} />
       </Inline>
-      {holdsList ? (
-        children
+      {listLength !== undefined ? (
+        <View style={[styles.list, {height: heightFor(listLength)}]}>
+          {children}
+        </View>
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -83,7 +90,7 @@ const useStyles = themedStyles(colors => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  tall: {flex: 1},
+  list: {flexShrink: 1},
   page: {backgroundColor: colors.page},
   header: {
     paddingLeft: space.lg,

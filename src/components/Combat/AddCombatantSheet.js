@@ -44,7 +44,7 @@ const AddCombatantSheet = ({play}) => {
 
   return (
     <Sheet
-      holdsList
+      listLength={Infinity}
       holdsCards
       title="Add combatant"
       error={error}

@@ -13,11 +13,11 @@ import HitPointsSheet from 'components/HitPoints/HitPointsSheet';
 import {isDying} from 'rules/deathSaves';
 import {TOUCH_SIZE, radius, space} from 'theme/metrics';
 import {themedStyles} from 'theme/useTheme';
-import AttackPanel from './AttackPanel';
 import CombatantSheet from './CombatantSheet';
 import InitiativeSheet from './InitiativeSheet';
+import LegendaryChips from './LegendaryChips';
+import MonsterActions from './MonsterActions';
 import StatusChips from './StatusChips';
-import UseChips from './UseChips';
 
 const CombatantRow = ({
   combatant,
@@ -84,7 +84,7 @@ const CombatantRow = ({
         </Touchable>
       </View>
       {isActive && statBlock && !defeated && (
-        <AttackPanel
+        <MonsterActions
           key={id}
           combatant={combatant}
           statBlock={statBlock}
@@ -92,12 +92,8 @@ const CombatantRow = ({
           controls={controls}
         />
       )}
-      {!defeated && (
-        <UseChips
-          combatant={combatant}
-          isActive={isActive}
-          onPlay={controls.tap}
-        />
+      {!isActive && !defeated && (
+        <LegendaryChips combatant={combatant} onPlay={controls.tap} />
       )}
       {isDying(combatant) && (
         <DeathSaves

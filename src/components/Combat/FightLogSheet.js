@@ -22,7 +22,11 @@ const FightLogSheet = ({encounterId}) => {
   );
 
   return (
-    <Sheet holdsList title="Fight log" caption="Newest first" error={error}>
+    <Sheet
+      listLength={lines?.length ?? 0}
+      title="Fight log"
+      caption="Newest first"
+      error={error}>
       <CardList
         data={lines}
         renderItem={renderItem}

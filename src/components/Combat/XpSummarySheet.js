@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {crBandOf} from 'rules/treasure';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import {Inline} from 'common/Layout/Layout';
@@ -11,6 +10,7 @@ import {useSheetSubmit} from 'common/Sheet/useSheetSubmit';
 import {Body, Caption} from 'common/Text/Text';
 import EntrySheet from 'components/EntryDetail/EntrySheet';
 import TreasureCard from 'components/Treasure/TreasureCard';
+import {crBandOf} from 'rules/treasure';
 import {countOf} from 'rules/wording';
 import {awardXp, defeatedMonsters, highestCr} from 'rules/xpAward';
 import {completeFight, generateTreasure} from 'store/actions';

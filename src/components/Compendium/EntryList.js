@@ -1,5 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
+import {useIsKeyboardOpen} from 'common/AppFrame/useIsKeyboardOpen';
 import Button from 'common/Button/Button';
 import CardList from 'common/CardList/CardList';
 import EmptyState from 'common/EmptyState/EmptyState';
@@ -11,9 +12,13 @@ import FilterBar from './FilterBar';
 import {KINDS} from './kinds';
 
 /** The search field, filter chips and results of a `useEntrySearch`. */
-const EntryList = ({search, renderItem}) => {
+const EntryList = ({search, renderItem, fieldRef}) => {
   const {kind, typed, setTyped, filters, setFilters, query} = search;
   const list = useRef(null);
+  // Above a keyboard the results need the room, unless a filter is narrowing them.
+  const showsFilters =
+    !useIsKeyboardOpen() ||
+    Object.values(filters).some(value => value !== null);
 
   useEffect(() => {
     list.current?.scrollToTop();
@@ -28,17 +33,20 @@ const EntryList = ({search, renderItem}) => {
     <Fill>
       <Stack style={styles.controls}>
         <SearchField
+          ref={fieldRef}
           placeholder={search.count && 'Search, or “4 gob” for four'}
           label={`Search ${kind}`}
           value={typed}
           onChangeText={setTyped}
         />
-        <FilterBar
-          kind={kind}
-          filters={KINDS[kind].filters}
-          chosen={filters}
-          onChange={setFilters}
-        />
+        {showsFilters && (
+          <FilterBar
+            kind={kind}
+            filters={KINDS[kind].filters}
+            chosen={filters}
+            onChange={setFilters}
+          />
+        )}
       </Stack>
       {query.status === 'failed' && <FailureState onRetry={query.reload} />}
       {query.data?.count === 0 && (

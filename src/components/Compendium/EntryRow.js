@@ -20,7 +20,9 @@ const EntryRow = ({kind, entry, label = entry.name, controls, onPress}) => {
         style={styles.main}>
         <Fill>
           <Subheading>{entry.name}</Subheading>
-          <Caption>{dotted(controls && badge(entry), caption(entry))}</Caption>
+          <Caption numberOfLines={2}>
+            {dotted(controls && badge(entry), caption(entry))}
+          </Caption>
         </Fill>
         {!controls && <Badge title={badge(entry)} />}
       </Touchable>

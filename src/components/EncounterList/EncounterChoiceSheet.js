@@ -29,7 +29,7 @@ const EncounterChoiceSheet = ({
 
   return (
     <Sheet
-      holdsList
+      listLength={data?.length ?? 0}
       title={title}
       error={error ?? loadError}
       footer={renderActions?.(submit)}>

@@ -38,12 +38,16 @@ const Spans = ({spans, rollLabel, onOpenSpell}) => {
         </Text>
       );
     }
+    // "Cha" stays on the line of its "+11".
+    const text = spans[index + 1]?.roll
+      ? span.text.replace(/ $/, NO_BREAK)
+      : span.text;
     return span.isItalic || span.isBold ? (
       <Text key={index} style={emphasis}>
-        {span.text}
+        {text}
       </Text>
     ) : (
-      span.text
+      text
     );
   });
 };

@@ -73,7 +73,7 @@ const HitPointsSheet = ({play, ...start}) => {
         targets.map(({id}) => findCombatant(fight, id)),
         attack,
       )}
-      holdsList={showsTargets}
+      listLength={showsTargets ? fight.combatants.length : undefined}
       error={error ?? draft.entry.refusal}
       footer={footer}>
       {showsTargets ? (

@@ -11,7 +11,7 @@ const ImportSummary = ({summary: {imported, skipped, counts}}) => {
   const hasSkips = skipped.length > 0;
   return (
     <Sheet
-      holdsList={hasSkips}
+      listLength={hasSkips ? skipped.length : undefined}
       title={`${formatNumber(imported)} imported, ${formatNumber(
         skipped.length,
       )} skipped`}

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import IconButton from 'common/IconButton/IconButton';
 import PendingScreen from 'common/Screen/PendingScreen';
 import Screen from 'common/Screen/Screen';
@@ -16,6 +17,7 @@ import PickerDock from './PickerDock';
 const MonsterPicker = ({navigation, route}) => {
   const {encounterId} = route.params;
   const save = useSave();
+  const field = useRef(null);
   const search = useEntrySearch('monsters', {readsCount: true});
   const query = useEncounter(encounterId);
   const encounter = query.data;
@@ -38,6 +40,7 @@ const MonsterPicker = ({navigation, route}) => {
     // A typed count is for one tap. Without one, each tap adds another.
     if (isSaved && search.count > 1) {
       search.setTyped('');
+      field.current?.focus();
     }
   };
 
@@ -85,7 +88,7 @@ const MonsterPicker = ({navigation, route}) => {
       dock={
         <PickerDock encounter={encounter} onDone={() => navigation.goBack()} />
       }>
-      <EntryList search={search} renderItem={renderItem} />
+      <EntryList search={search} renderItem={renderItem} fieldRef={field} />
     </Screen>
   );
 };

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {ANCESTRIES, GENDERS} from 'rules/names';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import Choices from 'common/Choices/Choices';
@@ -13,6 +12,7 @@ import Page from 'common/Screen/Page';
 import {useSheet} from 'common/Sheet/useSheet';
 import {useQuery} from 'hooks/useQuery';
 import {useSave} from 'hooks/useSave';
+import {ANCESTRIES, GENDERS} from 'rules/names';
 import {
   inventNames,
   loadFavoriteNames,
@@ -24,7 +24,7 @@ const NamesTool = ({renderScreen}) => {
   const dispatch = useDispatch();
   const save = useSave();
   const sheet = useSheet();
-  const [ancestry, setAncestry] = useState(ANCESTRIES[0]);
+  const [ancestry, setAncestry] = useState('Human');
   const [gender, setGender] = useState('any');
   const [names, setNames] = useState([]);
   const {data: favorites = [], reload} = useQuery(loadFavoriteNames);

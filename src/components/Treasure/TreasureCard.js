@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {COINS, treasureValue} from 'rules/treasure';
 import Card from 'common/Card/Card';
 import Chevron from 'common/Icon/Chevron';
 import ListRow from 'common/ListRow/ListRow';
 import {Body, Subheading, Tag} from 'common/Text/Text';
+import {COINS, treasureValue} from 'rules/treasure';
 import {capitalize, dotted, formatNumber} from 'rules/wording';
 
 const TreasureCard = ({treasure, action, onOpenItem}) => {

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {CR_BANDS} from 'rules/treasure';
 import Button from 'common/Button/Button';
 import Choices from 'common/Choices/Choices';
 import {toOptions} from 'common/Choices/toOptions';
@@ -11,6 +10,7 @@ import Dock from 'common/Screen/Dock';
 import Page from 'common/Screen/Page';
 import {useSheet} from 'common/Sheet/useSheet';
 import EncounterChoiceSheet from 'components/EncounterList/EncounterChoiceSheet';
+import {CR_BANDS} from 'rules/treasure';
 import {generateTreasure, saveTreasure} from 'store/actions';
 import TreasureCard from './TreasureCard';
 import {useOpenItem} from './useOpenItem';

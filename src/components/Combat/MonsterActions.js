@@ -4,30 +4,44 @@ import {Inline} from 'common/Layout/Layout';
 import ModeChips from 'components/Dice/ModeChips';
 import {makeAttack} from 'rules/attackActions';
 import {attacksOf} from 'rules/attacks';
+import {isLegendary} from 'rules/uses';
 import {signed} from 'rules/wording';
 import AttackResult from './AttackResult';
+import UseChip from './UseChip';
 
-/** The active monster's attacks. One tap rolls to hit and damage together. */
-const AttackPanel = ({combatant: {id}, statBlock, lastAttack, controls}) => {
+/** What the active monster can do. One tap rolls an attack to hit and its damage. */
+const MonsterActions = ({
+  combatant: {id, uses},
+  statBlock,
+  lastAttack,
+  controls,
+}) => {
   const attacks = useMemo(() => attacksOf(statBlock), [statBlock]);
   const [mode, setMode] = useState('normal');
+  // A caster's many spells are counted in its details instead.
+  const abilities = uses.filter(use => !use.isSpell && !isLegendary(use));
 
   return (
-    attacks.length > 0 && (
+    attacks.length + abilities.length > 0 && (
       <>
         <Inline wrap>
           {attacks.map((attack, index) => (
             <Chip
               key={index}
               role="button"
-              icon="d20"
+              icon="dice"
               title={`${attack.name} ${signed(attack.bonus)}`}
               onPress={() => controls.tap(makeAttack, {id, attack, mode})}
             />
           ))}
-          <Inline>
-            <ModeChips isShort mode={mode} onChange={setMode} />
-          </Inline>
+          {attacks.length > 0 && (
+            <Inline>
+              <ModeChips isShort mode={mode} onChange={setMode} />
+            </Inline>
+          )}
+          {abilities.map(use => (
+            <UseChip key={use.name} id={id} use={use} onPlay={controls.tap} />
+          ))}
         </Inline>
         {lastAttack && <AttackResult attack={lastAttack} controls={controls} />}
       </>
@@ -35,4 +49,4 @@ const AttackPanel = ({combatant: {id}, statBlock, lastAttack, controls}) => {
   );
 };
 
-export default AttackPanel;
+export default MonsterActions;
