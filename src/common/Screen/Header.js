@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import IconButton from 'common/IconButton/IconButton';
 import {Fill, Inline} from 'common/Layout/Layout';
@@ -36,4 +37,4 @@ const styles = StyleSheet.create({
   inner: {gap: 0, paddingHorizontal: space.xs},
 });
 
-export default Header;
+export default memo(Header);

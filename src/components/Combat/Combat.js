@@ -49,6 +49,19 @@ const Combat = ({navigation, route}) => {
     [controls, openEditor],
   );
 
+  // Kept between turns, so that the header redraws only with the round.
+  const menu = useMemo(
+    () => (
+      <CombatMenu
+        encounterId={encounterId}
+        controls={controls}
+        onOpenEditor={openEditor}
+        onEnd={handleEnd}
+      />
+    ),
+    [controls, encounterId, handleEnd, openEditor],
+  );
+
   if (!fight) {
     return (
       <PendingScreen noun="fight" query={query} onBack={navigation.goBack} />
@@ -60,14 +73,7 @@ const Combat = ({navigation, route}) => {
       title={`Round ${fight.round}`}
       caption={fight.name}
       onBack={navigation.goBack}
-      actions={
-        <CombatMenu
-          encounterId={encounterId}
-          controls={controls}
-          onOpenEditor={openEditor}
-          onEnd={handleEnd}
-        />
-      }
+      actions={menu}
       dock={<CombatDock fight={fight} controls={controls} onEnd={handleEnd} />}>
       <CombatantList fight={fight} controls={controls} />
     </Screen>

@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import IconButton from 'common/IconButton/IconButton';
 import MenuButton from 'common/MenuButton/MenuButton';
 import AddCombatantSheet from './AddCombatantSheet';
@@ -26,4 +25,4 @@ const CombatMenu = ({encounterId, controls, onOpenEditor, onEnd}) => (
   </>
 );
 
-export default memo(CombatMenu);
+export default CombatMenu;

@@ -1,8 +1,7 @@
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import CardList from 'common/CardList/CardList';
 import Hint from 'common/Hint/Hint';
-import {concentrations} from 'rules/concentration';
-import {activeIndex, statBlockOf} from 'rules/fight';
+import {activeIndex} from 'rules/fight';
 import CombatantRow from './CombatantRow';
 
 // Long enough for the rows that grew or shrank to be measured.
@@ -23,24 +22,17 @@ const useFollowTurn = active => {
 };
 
 const CombatantList = ({fight, controls}) => {
-  const active = activeIndex(fight);
-  const casters = concentrations(fight);
-
-  const renderItem = ({item, index}) => (
-    <CombatantRow
-      combatant={item}
-      statBlock={statBlockOf(fight, item)}
-      isActive={index === active}
-      isConcentrating={casters.has(item.id)}
-      lastAttack={index === active ? fight.lastAttack : null}
-      controls={controls}
-    />
+  const renderItem = useCallback(
+    ({item}) => <CombatantRow id={item} controls={controls} />,
+    [controls],
   );
 
   return (
     <CardList
-      ref={useFollowTurn(active)}
-      data={fight.combatants}
+      ref={useFollowTurn(activeIndex(fight))}
+      data={fight.combatants.map(({id}) => id)}
+      keyExtractor={String}
+      ItemSeparatorComponent={null}
       renderItem={renderItem}
       ListEmptyComponent={
         <Hint>Nobody is left. Add a combatant, or undo.</Hint>

@@ -1,98 +1,55 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import HealthBar from 'common/HealthBar/HealthBar';
-import Icon from 'common/Icon/Icon';
-import IconButton from 'common/IconButton/IconButton';
-import {Subheading} from 'common/Text/Text';
-import Touchable from 'common/Touchable/Touchable';
-import AddEffectSheet from 'components/Effects/AddEffectSheet';
+import {View} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
 import DeathSaves from 'components/HitPoints/DeathSaves';
-import HealthFigure from 'components/HitPoints/HealthFigure';
-import {describeHealth} from 'components/HitPoints/healthWording';
-import HitPointsSheet from 'components/HitPoints/HitPointsSheet';
 import {isDying} from 'rules/deathSaves';
+import {selectCombatantRow} from 'store/selectors';
 import {TOUCH_SIZE, radius, space} from 'theme/metrics';
 import {themedStyles} from 'theme/useTheme';
-import CombatantSheet from './CombatantSheet';
-import InitiativeSheet from './InitiativeSheet';
+import CombatantButtons from './CombatantButtons';
+import CombatantName from './CombatantName';
+import InitiativeTile from './InitiativeTile';
 import LegendaryChips from './LegendaryChips';
 import MonsterActions from './MonsterActions';
 import StatusChips from './StatusChips';
 
-const CombatantRow = ({
-  combatant,
-  statBlock,
-  isActive,
-  isConcentrating,
-  lastAttack,
-  controls,
-}) => {
+/** Reads its own part of the fight, so that it redraws only when that changes. */
+const CombatantRow = ({id, controls}) => {
   const styles = useStyles();
-  const {id, displayName, initiative, maxHp, currentHp, defeated} = combatant;
-  const tileTone = isActive ? 'onEmber' : 'ink';
+  const row = useSelector(state => selectCombatantRow(state, id), shallowEqual);
+  if (!row) {
+    return null;
+  }
+  const {combatant, statBlock, isActive, isConcentrating, lastAttack} = row;
+  const shared = {combatant, controls};
+  const isFighting = statBlock && !combatant.defeated;
 
   return (
     <View
       role="group"
-      aria-label={displayName}
+      aria-label={combatant.displayName}
       style={[styles.card, isActive && styles.active]}>
       <View style={styles.line}>
-        <Touchable
-          label={`${displayName} initiative, ${initiative ?? 'not set'}`}
-          onPress={() =>
-            controls.open(InitiativeSheet, {combatants: [combatant]})
-          }
-          style={[styles.tile, isActive && styles.activeTile]}>
-          {initiative === null ? (
-            <Icon name="flag" tone={tileTone} />
-          ) : (
-            <Subheading tone={tileTone}>{initiative}</Subheading>
-          )}
-        </Touchable>
-        <View style={styles.identity}>
-          {/* Behind the name and the chips, so that a chip can be pressed by itself. */}
-          <Touchable
-            label={`${displayName} details`}
-            onPress={() => controls.open(CombatantSheet, {id})}
-            style={StyleSheet.absoluteFill}
-          />
-          <View style={styles.name}>
-            <Subheading tone={defeated ? 'muted' : 'ink'}>
-              {displayName}
-            </Subheading>
-          </View>
+        <InitiativeTile {...shared} isActive={isActive} />
+        <View style={styles.middle}>
+          <CombatantName {...shared} />
           <StatusChips
-            combatant={combatant}
+            {...shared}
             isActive={isActive}
             isConcentrating={isConcentrating}
-            controls={controls}
           />
         </View>
-        <IconButton
-          icon="sparkles"
-          tone="muted"
-          label={`Add effect to ${displayName}`}
-          onPress={() => controls.open(AddEffectSheet, {id})}
-          style={styles.effects}
-        />
-        <Touchable
-          label={`${displayName} hit points, ${describeHealth(combatant)}`}
-          onPress={() => controls.open(HitPointsSheet, {id})}
-          style={styles.health}>
-          <HealthFigure combatant={combatant} />
-          {maxHp !== null && <HealthBar currentHp={currentHp} maxHp={maxHp} />}
-        </Touchable>
+        <CombatantButtons {...shared} />
       </View>
-      {isActive && statBlock && !defeated && (
+      {isFighting && isActive && (
         <MonsterActions
           key={id}
-          combatant={combatant}
+          {...shared}
           statBlock={statBlock}
           lastAttack={lastAttack}
-          controls={controls}
         />
       )}
-      {!isActive && !defeated && (
+      {isFighting && !isActive && (
         <LegendaryChips combatant={combatant} onPlay={controls.tap} />
       )}
       {isDying(combatant) && (
@@ -105,11 +62,10 @@ const CombatantRow = ({
   );
 };
 
-const TILE = TOUCH_SIZE - space.xs;
-
 const useStyles = themedStyles(colors => ({
   card: {
     gap: space.sm,
+    marginBottom: space.sm,
     paddingHorizontal: space.sm,
     paddingVertical: 6,
     borderRadius: radius.card,
@@ -119,29 +75,11 @@ const useStyles = themedStyles(colors => ({
   },
   active: {borderColor: colors.ember, backgroundColor: colors.tint},
   line: {flexDirection: 'row', alignItems: 'center'},
-  tile: {
-    minWidth: TILE,
-    minHeight: TILE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.field,
-    backgroundColor: colors.well,
-  },
-  activeTile: {backgroundColor: colors.ember},
-  identity: {
+  middle: {
     flex: 1,
     justifyContent: 'center',
     minHeight: TOUCH_SIZE,
     paddingLeft: space.sm,
-  },
-  name: {pointerEvents: 'none'},
-  effects: {width: TILE},
-  health: {
-    minWidth: 68,
-    minHeight: TOUCH_SIZE,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: 2,
   },
 }));
 

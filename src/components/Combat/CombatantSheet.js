@@ -78,7 +78,7 @@ const CombatantSheet = ({fight, play, id}) => {
           />
         </Card>
       )}
-      <UsesCard encounterId={fight.id} id={id} play={play} />
+      <UsesCard id={id} play={play} />
       {statBlock && (
         <StatBlock
           entry={statBlock}

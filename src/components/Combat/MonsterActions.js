@@ -29,7 +29,6 @@ const MonsterActions = ({
             <Chip
               key={index}
               role="button"
-              icon="dice"
               title={`${attack.name} ${signed(attack.bonus)}`}
               onPress={() => controls.tap(makeAttack, {id, attack, mode})}
             />

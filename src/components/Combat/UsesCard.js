@@ -3,9 +3,8 @@ import Card from 'common/Card/Card';
 import ListRow from 'common/ListRow/ListRow';
 import {notifyFailure} from 'common/Notice/notify';
 import Stepper from 'common/Stepper/Stepper';
-import {findCombatant} from 'rules/fight';
 import {stepUse} from 'rules/uses';
-import {selectFight} from 'store/selectors';
+import {selectCombatantRow} from 'store/selectors';
 
 const LIMITS = {
   legendary: ({max}) => `${max} a round`,
@@ -15,10 +14,10 @@ const LIMITS = {
 };
 
 /** Every limited ability of a monster, to spend or to give back. */
-const UsesCard = ({encounterId, id, play}) => {
+const UsesCard = ({id, play}) => {
   // Read live, since the sheet stays open as they change.
   const uses = useSelector(
-    state => findCombatant(selectFight(state, encounterId), id)?.uses,
+    state => selectCombatantRow(state, id)?.combatant.uses,
   );
   return (
     uses?.length > 0 && (
