@@ -45,3 +45,9 @@ body {
     border-radius: 24px;
   }
 }
+
+/* A phone keeps a covered screen laid out, so its list keeps its place. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

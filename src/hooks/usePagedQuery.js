@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useQuery} from './useQuery';
 
 const FIRST_PAGE = 30;
@@ -16,11 +16,17 @@ export const usePagedQuery = (load, input = {}) => {
     isScrolled ? input : {...input, limit: FIRST_PAGE},
   );
 
-  const loadRest = () => {
-    if (query.data.rows.length < query.data.count) {
-      setScrolledInput(inputText);
-    }
-  };
+  const hasMore = query.data?.rows.length < query.data?.count;
+  const latestInput = useRef(inputText);
+  useEffect(() => {
+    latestInput.current = inputText;
+  }, [inputText]);
+
+  // The same function from one keystroke to the next, so the list waits for its rows.
+  const loadRest = useCallback(
+    () => hasMore && setScrolledInput(latestInput.current),
+    [hasMore],
+  );
 
   return {...query, loadRest};
 };

@@ -2,6 +2,14 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {LOAD_FAILED} from 'common/Attempt/failureMessage';
+import {keepUnchanged} from './keepUnchanged';
+
+const loaded = (last, fresh) => {
+  const data = keepUnchanged(last.data, fresh);
+  return last.status === 'loaded' && data === last.data
+    ? last
+    : {status: 'loaded', data};
+};
 
 /**
  * Dispatches `load(input)` when the screen comes into view and when the input
@@ -19,7 +27,7 @@ export const useQuery = (load, input = null) => {
     const request = ++latest.current;
     const settle = next => request === latest.current && setResult(next);
     dispatch(load(JSON.parse(inputText))).then(
-      data => settle({status: 'loaded', data}),
+      data => settle(last => loaded(last, data)),
       () => settle({status: 'failed', error: LOAD_FAILED}),
     );
   }, [dispatch, load, inputText]);

@@ -1,3 +1,4 @@
+import {groupBy} from './groupBy';
 // Each shape gives the first group that it can make from a pool, or null. Its
 // `search` is `{maxCount, isPicky, compare, isNew}`, where `compare(rawXp,
 // headCount)` is below 0 for too easy, above 0 for too hard and 0 for a fit.
@@ -20,19 +21,9 @@ const kindOf = ({name, type, subtype}, isPicky) => {
   return `${type}/${subtype}`;
 };
 
-const groupBy = (monsters, keyOf) => {
-  const groups = new Map();
-  for (const monster of monsters) {
-    const key = keyOf(monster);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(monster);
-  }
-  return [...groups.values()];
-};
+const groupsOf = (monsters, keyOf) => [...groupBy(monsters, keyOf).values()];
 
-const byXp = monsters => groupBy(monsters, ({xp}) => xp);
+const byXp = monsters => groupsOf(monsters, ({xp}) => xp);
 
 export const firstFound = (choices, find) => {
   for (const choice of choices) {
@@ -87,7 +78,7 @@ const leaderAmong = (kin, search) => {
 
 const leaderWithFollowers = (pool, search) =>
   firstFound(
-    groupBy(pool, monster => kindOf(monster, search.isPicky)),
+    groupsOf(pool, monster => kindOf(monster, search.isPicky)),
     kin => leaderAmong(kin, search),
   );
 

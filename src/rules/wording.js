@@ -1,5 +1,8 @@
+// Made once: on Hermes, toLocaleString builds a native formatter for every call.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 /** 1600 gives "1,600". */
-export const formatNumber = number => number.toLocaleString('en-US');
+export const formatNumber = number => NUMBER_FORMAT.format(number);
 
 /** 2 gives "+2", and -1 gives "-1". */
 export const signed = number => (number < 0 ? `${number}` : `+${number}`);

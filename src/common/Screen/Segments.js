@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Choices from 'common/Choices/Choices';
 import {space} from 'theme/metrics';
@@ -13,4 +14,4 @@ const styles = StyleSheet.create({
   segments: {paddingHorizontal: space.lg, paddingBottom: space.sm},
 });
 
-export default Segments;
+export default memo(Segments);

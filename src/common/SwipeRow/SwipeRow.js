@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {RectButton, Swipeable} from 'react-native-gesture-handler';
 import Icon from 'common/Icon/Icon';
@@ -7,22 +7,32 @@ import Touchable from 'common/Touchable/Touchable';
 import {radius, space} from 'theme/metrics';
 import {themedStyles} from 'theme/useTheme';
 
+const ACTION_WIDTH = 96;
+
 /** A card that opens on a tap, and shows menu-style `actions` when swiped left. */
-const SwipeRow = ({label, actions, onPress, children}) => {
+const SwipeRow = ({id, label, actions, onPress, children}) => {
   const styles = useStyles();
   const swipeable = useRef(null);
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [revealedId, setRevealedId] = useState(null);
+
+  // A list reuses its rows, and one must not arrive already swiped open.
+  useEffect(() => {
+    if (revealedId !== null && revealedId !== id) {
+      swipeable.current.reset();
+      setRevealedId(null);
+    }
+  }, [id, revealedId]);
 
   const choose = action => {
     swipeable.current.close();
-    setIsRevealed(false);
+    setRevealedId(null);
     action.onPress();
   };
 
   // The tray keeps its width for the gesture, but its buttons wait for a swipe.
   const renderTray = () => (
     <View style={[styles.tray, {width: actions.length * ACTION_WIDTH}]}>
-      {isRevealed &&
+      {revealedId === id &&
         actions.map(action => (
           <Touchable
             key={action.title}
@@ -44,8 +54,8 @@ const SwipeRow = ({label, actions, onPress, children}) => {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderTray}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}>
+      onSwipeableOpenStartDrag={() => setRevealedId(id)}
+      onSwipeableClose={() => setRevealedId(null)}>
       {/* Unlike a Pressable, a RectButton does not take a swipe for a tap. */}
       <RectButton
         accessible
@@ -63,8 +73,6 @@ const SwipeRow = ({label, actions, onPress, children}) => {
     </Swipeable>
   );
 };
-
-const ACTION_WIDTH = 96;
 
 const useStyles = themedStyles(colors => ({
   card: {borderRadius: radius.card, backgroundColor: colors.card},

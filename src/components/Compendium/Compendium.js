@@ -24,15 +24,13 @@ const Compendium = ({navigation}) => {
   const search = searches[kind];
   const {noun} = KINDS[kind];
 
-  const renderItem = useCallback(
-    ({item}) => (
-      <EntryRow
-        kind={kind}
-        entry={item}
-        onPress={() => navigation.navigate(ENTRY_DETAIL, {kind, id: item.id})}
-      />
-    ),
+  const handleOpen = useCallback(
+    ({id}) => navigation.navigate(ENTRY_DETAIL, {kind, id}),
     [kind, navigation],
+  );
+  const renderItem = useCallback(
+    ({item}) => <EntryRow kind={kind} entry={item} onPress={handleOpen} />,
+    [handleOpen, kind],
   );
 
   return (

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Badge from 'common/Badge/Badge';
 import {Fill, Inline} from 'common/Layout/Layout';
 import {Caption, Subheading} from 'common/Text/Text';
@@ -16,7 +17,7 @@ const EntryRow = ({kind, entry, label = entry.name, controls, onPress}) => {
       <Touchable
         label={label}
         accessibilityHint={badge(entry)}
-        onPress={onPress}
+        onPress={() => onPress(entry)}
         style={styles.main}>
         <Fill>
           <Subheading>{entry.name}</Subheading>
@@ -47,4 +48,4 @@ const useStyles = themedStyles(colors => ({
   },
 }));
 
-export default EntryRow;
+export default memo(EntryRow);

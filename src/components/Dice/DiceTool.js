@@ -1,5 +1,5 @@
 import {useCallback, useRef, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {failureMessage} from 'common/Attempt/failureMessage';
 import Card from 'common/Card/Card';
@@ -46,10 +46,12 @@ const DiceTool = ({renderScreen}) => {
     rolls.length > 0 ? (
       <Page ref={page}>
         <RollResult roll={rolls[0]} note={note} />
-        <Card isList title="History">
-          {rolls.map(roll => (
-            <HistoryRow key={roll.id} roll={roll} onRollAgain={handleRoll} />
-          ))}
+        <Card title="History">
+          <View>
+            {rolls.map(roll => (
+              <HistoryRow key={roll.id} roll={roll} onRollAgain={handleRoll} />
+            ))}
+          </View>
         </Card>
       </Page>
     ) : (

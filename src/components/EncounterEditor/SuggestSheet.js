@@ -20,7 +20,8 @@ const FILTERS = [MONSTER_TYPE, SOURCE];
 const SuggestSheet = ({encounter: {id, party, monsters}, onStart}) => {
   const dispatch = useDispatch();
   const {submit, error} = useSheetSubmit();
-  const {label, labels, filters, group, loadError, ask} = useSuggestion(party);
+  const {label, labels, filters, setFilters, group, loadError, askFor} =
+    useSuggestion(party);
   const entries = (group ?? []).map(({monster, count}) => ({
     ...monster,
     count,
@@ -58,13 +59,13 @@ const SuggestSheet = ({encounter: {id, party, monsters}, onStart}) => {
         label="Difficulty"
         options={toOptions(labels)}
         value={label}
-        onChange={chosen => ask({label: chosen})}
+        onChange={askFor}
       />
       <FilterBar
         kind="monsters"
         filters={FILTERS}
         chosen={filters}
-        onChange={chosen => ask({filters: chosen})}
+        onChange={setFilters}
       />
       <View style={styles.result}>
         {entries.map(entry => (
@@ -84,7 +85,7 @@ const SuggestSheet = ({encounter: {id, party, monsters}, onStart}) => {
         icon="dice"
         variant="well"
         disabled={!group}
-        onPress={() => ask({})}
+        onPress={() => askFor(label)}
       />
     </Sheet>
   );

@@ -1,31 +1,33 @@
-import {useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useMemo, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 import {useQuery} from 'hooks/useQuery';
 import {suggestableLabels} from 'rules/difficulty';
-import {suggestMonsters} from 'store/actions';
+import {loadCandidates, suggestMonsters} from 'store/actions';
 import {selectSettings} from 'store/selectors';
 
 /** A group for the party, suggested afresh whenever the wish changes. */
 export const useSuggestion = party => {
+  const dispatch = useDispatch();
   const {difficultyMethod: method} = useSelector(selectSettings);
   const labels = suggestableLabels(method);
-  const [wish, setWish] = useState({
-    label: labels[1],
-    filters: {},
-    avoid: null,
-  });
-  const levels = party.map(({level}) => level);
-  const {data: group, error: loadError} = useQuery(suggestMonsters, {
-    ...wish,
-    levels,
-    method,
-  });
+  const [wish, setWish] = useState({label: labels[1], avoid: null});
+  const [filters, setFilters] = useState({});
+  const {data: monsters, error: loadError} = useQuery(loadCandidates, filters);
+
+  const group = useMemo(() => {
+    const levels = party.map(({level}) => level);
+    return (
+      monsters && dispatch(suggestMonsters({...wish, levels, method, monsters}))
+    );
+  }, [dispatch, method, monsters, party, wish]);
 
   return {
-    ...wish,
+    label: wish.label,
     labels,
+    filters,
+    setFilters,
     group,
     loadError,
-    ask: changes => setWish({...wish, ...changes, avoid: group ?? null}),
+    askFor: label => setWish({label, avoid: group ?? null}),
   };
 };

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
 import Button from 'common/Button/Button';
 import CardList from 'common/CardList/CardList';
@@ -23,9 +24,9 @@ const EncounterList = ({navigation}) => {
       navigation.navigate(ENCOUNTER_EDITOR, {encounterId});
     });
 
-  // The key keeps a recycled row from arriving already swiped open.
-  const renderItem = ({item}) => (
-    <EncounterRow key={item.id} encounter={item} onChanged={reload} />
+  const renderItem = useCallback(
+    ({item}) => <EncounterRow encounter={item} onChanged={reload} />,
+    [reload],
   );
 
   return (

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import Badge from 'common/Badge/Badge';
 import Icon from 'common/Icon/Icon';
 import {Fill, Inline} from 'common/Layout/Layout';
@@ -23,6 +24,7 @@ const EncounterRow = ({encounter, onChanged}) => {
 
   return (
     <SwipeRow
+      id={id}
       label={[name, rating.title, partySize, statusOf(encounter)].join(', ')}
       actions={actions}
       onPress={() =>
@@ -58,4 +60,4 @@ const EncounterRow = ({encounter, onChanged}) => {
   );
 };
 
-export default EncounterRow;
+export default memo(EncounterRow);

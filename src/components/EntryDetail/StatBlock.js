@@ -1,12 +1,10 @@
 import Card from 'common/Card/Card';
 import {Caption} from 'common/Text/Text';
-import {useQuery} from 'hooks/useQuery';
 import {parseDice} from 'rules/dice';
 import {FEATURE_LISTS} from 'rules/entries';
 import {readBonuses} from 'rules/rulesText';
-import {isSpellcasting, spellCandidates} from 'rules/spellMentions';
-import {loadSpellIds} from 'store/actions';
 import Facts from './Facts';
+import Feature from './Feature';
 import {FEATURE_TITLES} from './featureTitles';
 import RulesText from './RulesText';
 import Spans from './Spans';
@@ -35,40 +33,35 @@ const factsOf = monster => {
   };
 };
 
-const StatBlock = ({entry: monster, onOpenSpell}) => {
-  const {data: spellIds} = useQuery(loadSpellIds, spellCandidates(monster));
-  return (
-    <>
-      <Vitals monster={monster} />
-      <Facts facts={factsOf(monster)} />
-      {FEATURE_LISTS.filter(list => monster[list].length > 0).map(list => (
-        <Card
-          key={list}
-          title={`${FEATURE_TITLES[list]}s`}
-          action={
-            list === 'legendary' && (
-              <Caption>{monster.legendaryCount} a round</Caption>
-            )
-          }>
-          {monster[list].map((feature, index) => (
-            <RulesText
-              key={index}
-              lead={feature.name}
-              text={feature.text}
-              rollLabel={`${monster.name}: ${feature.name}`}
-              spellIds={isSpellcasting(feature) ? spellIds : undefined}
-              onOpenSpell={onOpenSpell}
-            />
-          ))}
-        </Card>
-      ))}
-      {monster.description !== '' && (
-        <Card title="Description">
-          <RulesText text={monster.description} rollLabel={monster.name} />
-        </Card>
-      )}
-    </>
-  );
-};
+const StatBlock = ({entry: monster, onOpenSpell}) => (
+  <>
+    <Vitals monster={monster} />
+    <Facts facts={factsOf(monster)} />
+    {FEATURE_LISTS.filter(list => monster[list].length > 0).map(list => (
+      <Card
+        key={list}
+        title={`${FEATURE_TITLES[list]}s`}
+        action={
+          list === 'legendary' && (
+            <Caption>{monster.legendaryCount} a round</Caption>
+          )
+        }>
+        {monster[list].map((feature, index) => (
+          <Feature
+            key={index}
+            monster={monster}
+            feature={feature}
+            onOpenSpell={onOpenSpell}
+          />
+        ))}
+      </Card>
+    ))}
+    {monster.description !== '' && (
+      <Card title="Description">
+        <RulesText text={monster.description} rollLabel={monster.name} />
+      </Card>
+    )}
+  </>
+);
 
 export default StatBlock;

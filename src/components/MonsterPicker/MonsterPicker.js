@@ -73,7 +73,7 @@ const MonsterPicker = ({navigation, route}) => {
       entry={item}
       label={`Add ${item.name}`}
       controls={controlsFor(item)}
-      onPress={() => handleAdd(item)}
+      onPress={handleAdd}
     />
   );
 

@@ -1,4 +1,5 @@
 import Refusal from 'rules/Refusal';
+import {MONSTER_USES} from 'store/compendium/compendiumQueries';
 import {groupedBy, nestEncounter, nestParty, without} from './nestRecords';
 
 const CHILD_ORDER = {
@@ -8,12 +9,6 @@ const CHILD_ORDER = {
   effects: 'position',
   treasure: 'rowid',
 };
-
-/** Every pair of a monster and an encounter that uses it. */
-export const MONSTER_USES = `
-  SELECT monsterId, encounterId FROM encounterMonsters
-  UNION SELECT refId, encounterId FROM combatants
-    WHERE kind = 'monster' AND refId IS NOT NULL`;
 
 const readEntries = async (db, kind, condition, params) => {
   const clause = `WHERE ${condition} ORDER BY searchName, id`;

@@ -1,16 +1,11 @@
+import {groupBy} from 'rules/groupBy';
 import {sortCombatants} from 'rules/initiative';
 
 // Turns rows into the records of a file, where children sit inside their owner.
 
 /** Gives a function that finds the rows whose `column` has a given value. */
 export const groupedBy = (column, rows) => {
-  const groups = new Map();
-  for (const row of rows) {
-    if (!groups.has(row[column])) {
-      groups.set(row[column], []);
-    }
-    groups.get(row[column]).push(row);
-  }
+  const groups = groupBy(rows, row => row[column]);
   return value => groups.get(value) ?? [];
 };
 

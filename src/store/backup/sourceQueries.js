@@ -1,5 +1,5 @@
 import {ENTRY_KINDS} from 'rules/entries';
-import {MONSTER_USES} from './exportQueries';
+import {MONSTER_USES} from 'store/compendium/compendiumQueries';
 import {groupedBy} from './nestRecords';
 
 const CUSTOM_ENTRIES = ENTRY_KINDS.map(

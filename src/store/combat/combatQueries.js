@@ -1,3 +1,4 @@
+import {mapCombatants} from 'rules/fight';
 import {diffFights} from 'rules/fightDiff';
 import {sortCombatants} from 'rules/initiative';
 import {effectChanges, readEffects} from './effectQueries';
@@ -21,7 +22,13 @@ export const withStatBlocks = async (db, fight) => {
   const found = Object.fromEntries(
     monsters.map(monster => [monster.id, monster]),
   );
-  return {...fight, statBlocks: {...fight.statBlocks, ...found}};
+  // Undo can bring back a combatant whose monster has been deleted since.
+  const isDeleted = ({refId}) => missing.includes(refId) && !found[refId];
+  return mapCombatants(
+    {...fight, statBlocks: {...fight.statBlocks, ...found}},
+    combatant =>
+      isDeleted(combatant) ? {...combatant, refId: null} : combatant,
+  );
 };
 
 /** The fight of an active encounter, or null. */
@@ -32,11 +39,11 @@ export const readFight = async (db, id) => {
   }
   const {name, round, activeId, lastAttack} = encounter;
   const rows = await db.select('combatants', 'WHERE encounterId = ?', [id]);
-  const effects = await readEffects(db, id);
+  const effectsOf = await readEffects(db, id);
   const combatants = sortCombatants(
     rows.map(({encounterId, ...combatant}) => ({
       ...combatant,
-      effects: effects.get(combatant.id) ?? [],
+      effects: effectsOf(combatant.id),
     })),
   );
   return withStatBlocks(db, {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {addMonsters, removeCombatant} from 'rules/roster';
 import {nextTurn} from 'rules/turns';
 import * as actions from 'store/actions';
 import {selectFight} from 'store/selectors';
@@ -133,3 +134,24 @@ test.each([
     expect([database.writes.length, database.reads.length]).toEqual([2, 0]);
   },
 );
+
+test('Undo brings a combatant back without its deleted monster', async () => {
+  const store = await startStore();
+  const {dispatch} = store;
+  const {id, current, idOf, play} = await saveFight(store, FIGHT);
+  const monster = {
+    ...current().statBlocks['srd-goblin'],
+    id: 'mine',
+    name: 'Imp',
+  };
+  await dispatch(actions.saveEntry('monsters', monster));
+  await play(addMonsters, {monster, count: 1});
+  await play(removeCombatant, {id: idOf('Imp')});
+  await dispatch(actions.deleteEntry({kind: 'monsters', id: 'mine'}));
+
+  await dispatch(actions.undoLastAction(id));
+
+  expect(current().combatants).toContainEqual(
+    expect.objectContaining({displayName: 'Imp', refId: null}),
+  );
+});

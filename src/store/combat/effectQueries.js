@@ -1,23 +1,23 @@
 import {diffRecords} from 'rules/fightDiff';
+import {groupBy} from 'rules/groupBy';
 
-/** A fight's effects by owner id. The Player Tracker's have no encounter: pass null. */
-export const readEffects = async (db, ofEncounterId) => {
+const toEffect = ({encounterId, ownerType, ownerId, ...effect}) => effect;
+
+/** Gives `effectsOf(ownerId)`. The Player Tracker's have no encounter: pass null. */
+export const readEffects = async (db, encounterId) => {
   const rows = await db.select(
     'effects',
     'WHERE encounterId IS ? ORDER BY position',
-    [ofEncounterId],
+    [encounterId],
   );
-  const byOwner = new Map();
-  for (const {encounterId, ownerType, ownerId, ...effect} of rows) {
-    byOwner.set(ownerId, [...(byOwner.get(ownerId) ?? []), effect]);
-  }
-  return byOwner;
+  const byOwner = groupBy(rows, row => row.ownerId);
+  return id => (byOwner.get(id) ?? []).map(toEffect);
 };
 
-const effectsOf = fight => fight.combatants.flatMap(({effects}) => effects);
+const allEffects = fight => fight.combatants.flatMap(({effects}) => effects);
 
 export const effectChanges = (before, after, {encounterId, ownerType}) => {
-  const {put, remove} = diffRecords(effectsOf(before), effectsOf(after));
+  const {put, remove} = diffRecords(allEffects(before), allEffects(after));
   const toRow = effect => ({
     ...effect,
     encounterId,

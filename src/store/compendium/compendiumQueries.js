@@ -19,6 +19,19 @@ const FILTERS = {
 
 const NO_LIMIT = -1;
 
+const where = (filters, firstCondition = ['TRUE']) => {
+  const conditions = [
+    firstCondition,
+    ...Object.entries(filters)
+      .filter(([, value]) => value !== null)
+      .map(([name, value]) => FILTERS[name](value)),
+  ];
+  return {
+    sql: `WHERE ${conditions.map(([sql]) => sql).join(' AND ')}`,
+    params: conditions.flatMap(([, ...values]) => values),
+  };
+};
+
 // instr() has no wildcards, so nothing that a user types needs escaping.
 const findIn = async (
   db,
@@ -26,16 +39,8 @@ const findIn = async (
   needle,
   {kind, filters = {}, limit = NO_LIMIT},
 ) => {
-  const conditions = [
-    [`instr(${nameColumn}, ?)`, needle],
-    ...Object.entries(filters)
-      .filter(([, value]) => value !== null)
-      .map(([name, value]) => FILTERS[name](value)),
-  ];
-  const matches = `FROM ${kind} WHERE ${conditions
-    .map(([sql]) => sql)
-    .join(' AND ')}`;
-  const params = conditions.flatMap(([, ...values]) => values);
+  const {sql, params} = where(filters, [`instr(${nameColumn}, ?)`, needle]);
+  const matches = `FROM ${kind} ${sql}`;
   const [{count}] = await db.query(
     `SELECT count(*) AS count ${matches}`,
     params,
@@ -67,6 +72,18 @@ export const findEntries = async (db, {text = '', ...search}) => {
       );
 };
 
+/** What a suggestion chooses from. Thousands come back quicker as one JSON text. */
+export const readCandidates = async (db, filters) => {
+  const {sql, params} = where(filters);
+  const [{monsters}] = await db.query(
+    `SELECT json_group_array(json_object(
+      'id', id, 'name', name, 'type', type, 'subtype', subtype, 'cr', cr, 'xp', xp
+    )) AS monsters FROM monsters ${sql}`,
+    params,
+  );
+  return JSON.parse(monsters);
+};
+
 /** The sources, monster types or spell classes that are present, sorted. */
 export const readFilterValues = async (db, {kind, filter}) => {
   const values =
@@ -88,13 +105,17 @@ export const readSpellIds = async (db, names) => {
   return Object.fromEntries(rows.map(({searchName, id}) => [searchName, id]));
 };
 
+/** Every pair of a monster and an encounter that uses it. */
+export const MONSTER_USES = `
+  SELECT monsterId, encounterId FROM encounterMonsters
+  UNION SELECT refId, encounterId FROM combatants
+    WHERE kind = 'monster' AND refId IS NOT NULL`;
+
 export const readEncountersUsing = async (db, monsterId) => {
   const rows = await db.query(
-    `SELECT name FROM encounters WHERE id IN (
-      SELECT encounterId FROM encounterMonsters WHERE monsterId = ?
-      UNION SELECT encounterId FROM combatants WHERE refId = ?
-    ) ORDER BY name`,
-    [monsterId, monsterId],
+    `SELECT name FROM (${MONSTER_USES}) JOIN encounters ON id = encounterId
+      WHERE monsterId = ? ORDER BY name`,
+    [monsterId],
   );
   return rows.map(({name}) => name);
 };

@@ -2,7 +2,7 @@ import {MAX_MONSTER_COUNT} from 'rules/limits';
 import {nextPosition} from 'rules/nextPosition';
 import Refusal from 'rules/Refusal';
 import {suggestEncounter} from 'rules/suggestions';
-import {findEntries} from 'store/compendium/compendiumQueries';
+import {readCandidates} from 'store/compendium/compendiumQueries';
 import {databaseJob} from 'store/databaseJob';
 import {editDraft} from './editEncounter';
 
@@ -28,12 +28,14 @@ export const stepMonsterCount = (encounterId, monsterId, step) =>
     ];
   });
 
+export const loadCandidates = filters =>
+  databaseJob(({db}) => readCandidates(db, filters));
+
 /** Gives `[{monster, count}]` of the difficulty asked for, or null if nothing fits. */
-export const suggestMonsters = ({filters, ...wanted}) =>
-  databaseJob(async ({db, random}) => {
-    const {rows: monsters} = await findEntries(db, {kind: 'monsters', filters});
-    return suggestEncounter({...wanted, monsters}, random);
-  });
+export const suggestMonsters =
+  wish =>
+  (_, __, {random}) =>
+    suggestEncounter(wish, random);
 
 export const replaceMonsters = (encounterId, group) =>
   editDraft(encounterId, ({monsters}, {newId}) => [

@@ -3,8 +3,8 @@ import {effectChanges, readEffects} from 'store/combat/effectQueries';
 
 export const readTracker = async db => {
   const stored = await db.get('playerTracker', TRACKER_ID);
-  const effects = await readEffects(db, null);
-  return trackerFight({...stored, effects: effects.get(TRACKER_ID) ?? []});
+  const effectsOf = await readEffects(db, null);
+  return trackerFight({...stored, effects: effectsOf(TRACKER_ID)});
 };
 
 export const trackerChanges = (before, after) => {
