@@ -18,6 +18,7 @@ export const browserFiles = {
     );
     Object.assign(document.createElement('a'), {href, download: name}).click();
     URL.revokeObjectURL(href);
+    return {isCancelled: false};
   },
 
   pick: async ({maxBytes}) => {

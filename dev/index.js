@@ -1,7 +1,6 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {AppRegistry} from 'react-native';
 import {createApp} from '../src/app';
-import {standInForBackButton} from './backButton';
 import {createBrowserDatabase} from './browserDatabase';
 import {browserFiles} from './browserFiles';
 import {browserPreferences} from './browserPreferences';
@@ -14,8 +13,6 @@ window.addEventListener('offline', followNetwork);
 followNetwork();
 // To try a failure from the console: cloudStore.failWith('timeout')
 window.cloudStore = cloudStore;
-
-standInForBackButton();
 
 const App = createApp({
   database: createBrowserDatabase(),

@@ -77,7 +77,7 @@ export const randomAction = (fight, random) => {
         casterId: anyIdOrNone(),
       },
     ]),
-    effect && [removeEffect, {ownerId: id, effectId: effect.id}],
+    effect && [removeEffect, {ownerId: id, effect}],
     someone.concentrationDcs.length > 0 && [
       any([keepConcentration, loseConcentration]),
       {id},

@@ -41,7 +41,8 @@ export const doubleTap = async name => {
   await settle();
 };
 
-export const openTab = name => tap(name, 'tab');
+// Jest runs as iOS, where a tab is a button.
+export const openTab = name => tap(name);
 
 /** Types each value into the field with that label. */
 export const fillIn = async values => {

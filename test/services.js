@@ -37,7 +37,7 @@ export const createTestServices = overrides => ({
   database: new TestDatabase(),
   preferences: createPreferences(),
   files: {
-    share: jest.fn(async () => {}),
+    share: jest.fn(async () => ({isCancelled: false})),
     pick: jest.fn(async () => null),
     clearCache: jest.fn(async () => {}),
   },

@@ -3,7 +3,7 @@ import items from 'assets/content/items.json';
 import monsters from 'assets/content/monsters.json';
 import spells from 'assets/content/spells.json';
 import {xpForCr} from 'rules/challengeRating';
-import {BUNDLED_SOURCE, ITEM_TYPES, RARITIES, SIZES} from 'rules/entries';
+import {ITEM_TYPES, RARITIES, SIZES} from 'rules/entries';
 
 const entries = [...monsters, ...spells, ...items];
 const named = name => entries.find(entry => entry.name === name);
@@ -25,7 +25,7 @@ test.each([
 });
 
 test.each([
-  ['source', entries, [BUNDLED_SOURCE]],
+  ['source', entries, ['SRD 5.1']],
   ['size', monsters, SIZES],
   ['type', items, ITEM_TYPES],
   ['rarity', items, RARITIES],

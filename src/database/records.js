@@ -57,14 +57,9 @@ export const createRecordAccess = connection => {
   const write = async changes => {
     const statements = [];
     for (const change of changes) {
-      const [sql, paramSets] = await toStatement(change);
-      if (paramSets.length > 0) {
-        statements.push([sql, paramSets]);
-      }
+      statements.push(await toStatement(change));
     }
-    if (statements.length > 0) {
-      await connection.executeBatch(statements);
-    }
+    await connection.executeBatch(statements);
   };
 
   return {query, select, get, write};

@@ -5,6 +5,7 @@ import {
   MAX_MONSTER_COUNT,
   MAX_NAME_LENGTH,
 } from 'rules/limits';
+import {COINS, CR_BANDS, TREASURE_KINDS} from 'rules/treasure';
 import {line, MAX_ARMOR_CLASS, requiredLine} from './entrySchemas';
 import {
   choice,
@@ -51,12 +52,9 @@ export const partySchema = record({
 });
 
 const treasureSchema = record({
-  kind: choice(['individual', 'hoard']),
-  crBand: fromText(
-    text => text.replace('–', '-'),
-    choice(['0-4', '5-10', '11-16', '17+']),
-  ),
-  ...sameFor(['cp', 'sp', 'ep', 'gp', 'pp'], tallyOrZero),
+  kind: choice(TREASURE_KINDS),
+  crBand: fromText(text => text.replace('–', '-'), choice(CR_BANDS)),
+  ...sameFor(COINS, tallyOrZero),
   gems: list(requiredLine),
   art: list(requiredLine),
   itemIds: list(requiredId),

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {plainDashes} from 'rules/dice';
 import {formatNumber} from 'rules/wording';
 
 // Forms and import share these builders. Each message is a predicate, which a
@@ -6,7 +7,6 @@ import {formatNumber} from 'rules/wording';
 
 const MAX_ID_LENGTH = 400;
 const MAX_LIST_LENGTH = 100000;
-const DASHES = /[\u2010-\u2015\u2212]/g;
 const TYPED_NUMBER = /^(?:[+-] ?)?(?:\d+|\d{1,3}(?:,\d{3})+)$/;
 const FLAGS = new Map([
   ['true', true],
@@ -56,7 +56,7 @@ export const requiredText = max =>
 export const optionalText = max => fromText(text => text, textUpTo(max));
 
 const toNumber = text => {
-  const typed = text.replace(DASHES, '-');
+  const typed = plainDashes(text);
   if (!TYPED_NUMBER.test(typed)) {
     return text || null;
   }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {DEATH_SAVES} from 'rules/deathSaves';
 import {MAX_EFFECT_ROUNDS, MAX_HIT_POINTS, MAX_INITIATIVE} from 'rules/limits';
 import {line, MAX_ARMOR_CLASS, MAX_XP, requiredLine} from './entrySchemas';
 import {
@@ -39,6 +40,7 @@ const limitedUseSchema = record({
   left: optionalNumber(0, MAX_TALLY),
   rechargeOn: optionalNumber(1, 6),
   rolledRound: tallyOrZero,
+  refilled: tallyOrZero,
   isSpell: flag,
 })
   .transform(use => ({...use, left: use.left ?? use.max}))
@@ -74,8 +76,8 @@ export const combatantSchema = record({
   xp: optionalNumber(0, MAX_XP),
   defeated: optionalFlag,
   order: optionalNumber(0, MAX_TALLY),
-  deathSuccesses: numberOr(0, 0, 3),
-  deathFailures: numberOr(0, 0, 3),
+  deathSuccesses: numberOr(0, 0, DEATH_SAVES),
+  deathFailures: numberOr(0, 0, DEATH_SAVES),
   concentrationDcs: list(tally),
   uses: list(limitedUseSchema),
   effects: list(effectSchema),

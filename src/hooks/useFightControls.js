@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useStore} from 'react-redux';
+import {announce} from 'common/Notice/announce';
 import {notifyFailure} from 'common/Notice/notify';
 import {useSheet} from 'common/Sheet/useSheet';
 
@@ -19,7 +19,7 @@ export const useFightControls = (source, onNotice) => {
   return useMemo(() => {
     const play = async (action, input) => {
       const {label, notice} = await store.dispatch(source.play(action, input));
-      AccessibilityInfo.announceForAccessibility(label);
+      announce(label);
       onNotice(notice);
     };
     return {

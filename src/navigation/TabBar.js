@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useIsKeyboardOpen} from 'common/AppFrame/useIsKeyboardOpen';
 import Icon from 'common/Icon/Icon';
 import {Caption} from 'common/Text/Text';
@@ -6,6 +6,9 @@ import Touchable from 'common/Touchable/Touchable';
 import {TOUCH_SIZE, column, radius, space} from 'theme/metrics';
 import {themedStyles} from 'theme/useTheme';
 import {TABS} from './tabs';
+
+// iOS has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.select({ios: 'button', default: 'tab'});
 
 const TabBar = ({state, navigation, insets}) => {
   const styles = useStyles();
@@ -34,7 +37,7 @@ const TabBar = ({state, navigation, insets}) => {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={title}
               aria-selected={isActive}
               onPress={() => handlePress(state.routes[index], isActive)}

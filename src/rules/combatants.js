@@ -2,9 +2,9 @@ import {abilityModifier} from './abilities';
 import {nextCopyNames} from './copyNames';
 import {NO_DEATH_SAVES} from './deathSaves';
 import {parseDice, rollDice} from './dice';
+import {usesOf} from './limitedAbilities';
 import {MAX_COMBATANTS, MAX_HIT_POINTS} from './limits';
 import Refusal from './Refusal';
-import {usesOf} from './useLimits';
 
 /** A whole combatant from the fields that are known. It starts unhurt. */
 export const createCombatant = ({

@@ -31,14 +31,16 @@ export const endConcentration = (fight, casterId) =>
  * spell at hand, and the same spell on another target as the same casting.
  */
 export const beginConcentration = (fight, {casterId, name, isCondition}) => {
+  if (isCondition) {
+    return fight;
+  }
   const isOtherSpell = effect =>
     effect.casterId === casterId && !effect.isCondition && effect.name !== name;
-  const hasOtherSpell = fight.combatants.some(({effects}) =>
-    effects.some(isOtherSpell),
-  );
-  return hasOtherSpell && !isCondition
-    ? endConcentration(fight, casterId)
-    : fight;
+  if (fight.combatants.flatMap(liveEffects).some(isOtherSpell)) {
+    return endConcentration(fight, casterId);
+  }
+  // Previous turn must not revive an expired spell beside the new one.
+  return mapEffects(fight, effect => (isOtherSpell(effect) ? null : effect));
 };
 
 export const askConcentrationSave = (fight, id, damage) =>

@@ -74,3 +74,33 @@ test('a condition can be part of the spell at hand', () => {
     Charmed: 10,
   });
 });
+
+test('a condition from another source outlasts the spell', () => {
+  const net = [addEffect, {ownerIds: ['C'], name: 'Restrained', rounds: 2}];
+  const fight = blessed(net, cast('Restrained', 'C'), [
+    loseConcentration,
+    {id: 'A'},
+  ]);
+  expect(effectsOn(fight, 'C')).toEqual({Restrained: 2});
+});
+
+test("one caster's spell outlasts another's of the same name", () => {
+  const second = [addEffect, {ownerIds: ['B'], name: 'Bless', casterId: 'C'}];
+  expect(
+    effectsOn(blessed(second, [loseConcentration, {id: 'C'}]), 'B'),
+  ).toEqual({Bless: 10});
+});
+
+test('a spell that has run out is no reason to end anything', () => {
+  const brief = [
+    addEffect,
+    {ownerIds: ['B'], name: 'Haste', rounds: 1, casterId: 'A'},
+  ];
+  const fight = blessed(
+    brief,
+    nextTurn,
+    cast('Charmed', 'C'),
+    cast('Dominate Person', 'C'),
+  );
+  expect(effectsOn(fight, 'C')).toHaveProperty('Charmed');
+});

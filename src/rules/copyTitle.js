@@ -1,9 +1,8 @@
 import {MAX_NAME_LENGTH} from './limits';
+import {cutTo} from './wording';
 
 const SUFFIX = ' (copy)';
-const HALF_AN_EMOJI = /[\ud800-\udbff]$/;
 
 /** The name of a duplicate, shortened to stay within the limit. */
 export const copyTitle = name =>
-  name.slice(0, MAX_NAME_LENGTH - SUFFIX.length).replace(HALF_AN_EMOJI, '') +
-  SUFFIX;
+  cutTo(name, MAX_NAME_LENGTH - SUFFIX.length) + SUFFIX;

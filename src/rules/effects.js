@@ -1,13 +1,7 @@
 import {beginConcentration, endConcentration} from './concentration';
 import {CONDITIONS, INCAPACITATING} from './conditions';
 import {startCountdown} from './countdown';
-import {
-  findCombatant,
-  liveEffects,
-  mapEffects,
-  nameOf,
-  updateCombatant,
-} from './fight';
+import {findCombatant, liveEffects, nameOf, updateCombatant} from './fight';
 import {nextPosition} from './nextPosition';
 import {countOf, listOf} from './wording';
 
@@ -15,9 +9,13 @@ const isSameName = (a, b) => a.toLowerCase() === b.toLowerCase();
 
 const lengthOf = effect => effect.roundsLeft ?? Infinity;
 
-// Effects of one name don't stack: the longer one stays.
+// Effects of one name don't stack: the longer one stays. One that hangs on
+// someone else's concentration is kept apart, since either may end first.
 const withEffect = (effects, added) => {
-  const twin = effects.find(({name}) => isSameName(name, added.name));
+  const twin = effects.find(
+    ({name, casterId}) =>
+      isSameName(name, added.name) && casterId === added.casterId,
+  );
   if (twin && lengthOf(twin) > lengthOf(added)) {
     return effects;
   }
@@ -68,8 +66,28 @@ export const addEffect = (fight, input, {newId}) => {
   return {fight: next, label: `${effect.name} on ${owners}${duration}`};
 };
 
-export const removeEffect = (fight, {ownerId, effectId}) => ({
-  fight: mapEffects(fight, effect => (effect.id === effectId ? null : effect)),
+/** A combatant's live effects, with a condition from two sources as its longer one. */
+export const shownEffects = combatant => {
+  const live = liveEffects(combatant);
+  const longestNamed = name =>
+    live
+      .filter(effect => effect.name === name)
+      .reduce((a, b) => (lengthOf(b) > lengthOf(a) ? b : a));
+  return live.filter(
+    effect => !effect.isCondition || effect === longestNamed(effect.name),
+  );
+};
+
+/** Removing a condition frees its owner of it, whatever its sources. */
+export const removeEffect = (
+  fight,
+  {ownerId, effect: {id, name, isCondition}},
+) => ({
+  fight: updateCombatant(fight, ownerId, ({effects}) => ({
+    effects: effects.filter(effect =>
+      isCondition ? effect.name !== name : effect.id !== id,
+    ),
+  })),
   label: `Effect removed from ${nameOf(fight, ownerId)}`,
 });
 

@@ -6,7 +6,7 @@ import {
   player,
   threePlayers,
 } from 'test/fights';
-import {addEffect, endedNotice} from './effects';
+import {addEffect, endedNotice, shownEffects} from './effects';
 import {setInitiative} from './initiative';
 import {removeCombatant} from './roster';
 import {nextTurn, previousTurn} from './turns';
@@ -118,4 +118,13 @@ test('one notice names everything that ended', () => {
 test('an effect that only counted down gets no notice', () => {
   const before = after(threePlayers(), poison('B', 2));
   expect(endedNotice(before, after(before, nextTurn))).toBeNull();
+});
+
+test('a condition from two sources is one chip with the longer duration', () => {
+  const [victim] = after(
+    threePlayers(),
+    poison('A', 2),
+    poison('A', 5, {casterId: 'B'}),
+  ).combatants;
+  expect(shownEffects(victim)).toMatchObject([{roundsLeft: 5}]);
 });

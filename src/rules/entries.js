@@ -1,7 +1,6 @@
 /** The kinds of compendium entry. Each names a table and a list in a backup. */
 export const ENTRY_KINDS = ['monsters', 'spells', 'items'];
 
-export const BUNDLED_SOURCE = 'SRD 5.1';
 export const DEFAULT_SOURCE = 'Homebrew';
 
 export const SIZES = ['Tiny', 'Small', 'Medium', 'Large', 'Huge', 'Gargantuan'];

@@ -7,6 +7,7 @@ import {
 } from './deathSaves';
 import {resolveDamage} from './defences';
 import {findCombatant, nameOf, statBlockOf, updateCombatant} from './fight';
+import {groupBy} from './groupBy';
 import {listOf} from './wording';
 
 const deathSavesAfter = (player, wound, isCritical) => {
@@ -67,12 +68,10 @@ const strike = (fight, {id, amount}, isCritical) => {
 const namesOf = (fight, targets) =>
   listOf(targets.map(({id}) => nameOf(fight, id)));
 
-const describeHits = (fight, hits) =>
-  [...new Set(hits.map(hit => hit.amount))]
-    .map(amount => {
-      const alike = hits.filter(hit => hit.amount === amount);
-      return `${namesOf(fight, alike)} took ${amount} damage`;
-    })
+// "A and C took 9 damage; B took 4 damage"
+const describeAmounts = (fight, changes, wordingOf) =>
+  [...groupBy(changes, ({amount}) => amount)]
+    .map(([amount, alike]) => `${namesOf(fight, alike)} ${wordingOf(amount)}`)
     .join('; ');
 
 /** `parts` are `{amount, type}`, so that each can meet a different defence. */
@@ -83,17 +82,26 @@ export const dealDamage = (fight, {targets, parts, isCritical}) => {
   }));
   return {
     fight: hits.reduce((next, hit) => strike(next, hit, isCritical), fight),
-    label: describeHits(fight, hits),
+    label: describeAmounts(fight, hits, amount => `took ${amount} damage`),
   };
 };
 
 const updateTargets = (fight, targets, change) =>
   targets.reduce((next, {id}) => updateCombatant(next, id, change), fight);
 
-export const heal = (fight, {targets, amount}) => ({
-  fight: updateTargets(fight, targets, target => healed(target, amount)),
-  label: `${namesOf(fight, targets)} healed ${amount}`,
-});
+export const heal = (fight, {targets, amount}) => {
+  const gains = targets.map(({id}) => {
+    const {currentHp, maxHp} = findCombatant(fight, id);
+    return {
+      id,
+      amount: maxHp === null ? amount : Math.min(amount, maxHp - currentHp),
+    };
+  });
+  return {
+    fight: updateTargets(fight, targets, target => healed(target, amount)),
+    label: describeAmounts(fight, gains, gain => `regained ${gain} HP`),
+  };
+};
 
 /** Temporary HP don't stack: a grant replaces the old amount. */
 export const grantTempHp = (fight, {targets, amount}) => ({

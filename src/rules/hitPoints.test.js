@@ -67,3 +67,10 @@ test('the log groups targets that took the same damage', () => {
     'A and C took 9 damage; B took 4 damage',
   );
 });
+
+test('the log gives what healing really restored', () => {
+  const fight = fightOf(player('A', 1, {currentHp: 17}));
+  expect(heal(fight, {targets: [{id: 'A'}], amount: 9}).label).toBe(
+    'A regained 3 HP',
+  );
+});

@@ -14,6 +14,8 @@ import {formatNumber} from './wording';
 const HIGHEST_CR = {'0-4': 4, '5-10': 10, '11-16': 16, '17+': Infinity};
 const COPPER_IN = {pp: 1000, gp: 100, ep: 50, sp: 10, cp: 1};
 
+export const TREASURE_KINDS = ['individual', 'hoard'];
+
 export const CR_BANDS = Object.keys(HIGHEST_CR);
 
 /** Most valuable first. */

@@ -2,7 +2,7 @@ import {forgetConcentrationSaves} from './concentration';
 import {countBack, countDown} from './countdown';
 import {activeCombatant, activeIndex} from './fight';
 import Refusal from './Refusal';
-import {refreshUses} from './uses';
+import {refreshUses, takeBackRefill} from './uses';
 import {dotted} from './wording';
 
 // When everyone is defeated nobody is skipped, or the turn would never land.
@@ -59,7 +59,7 @@ export const previousTurn = fight => {
   if (!hasPreviousTurn(fight)) {
     throw new Refusal('This is the first turn');
   }
-  const moved = stepPastDefeated(fight, stepBack);
+  const moved = stepPastDefeated(takeBackRefill(fight), stepBack);
   const isFirstTurn = moved.round === 1 && activeIndex(moved) === 0;
   return {
     fight: isFirstTurn ? {...moved, activeId: null} : moved,

@@ -36,7 +36,12 @@ export const refreshUses = (fight, random) => {
   let next = fight;
   for (const use of uses.filter(({left, max}) => left < max)) {
     if (use.kind === 'legendary') {
-      next = replaceUse(next, id, {...use, left: use.max});
+      next = replaceUse(next, id, {
+        ...use,
+        left: use.max,
+        refilled: use.max - use.left,
+        rolledRound: fight.round,
+      });
     }
     if (use.kind === 'recharge' && use.rolledRound < fight.round) {
       const roll = rollDice(parseDice('d6'), 'normal', random);
@@ -52,4 +57,19 @@ export const refreshUses = (fight, random) => {
     }
   }
   return {fight: next, notes, rolls};
+};
+
+/** Takes back the legendary actions that the start of this turn refilled. */
+export const takeBackRefill = fight => {
+  const {id, uses} = activeCombatant(fight);
+  const use = uses.find(
+    ({refilled, rolledRound}) => refilled > 0 && rolledRound === fight.round,
+  );
+  return use
+    ? replaceUse(fight, id, {
+        ...use,
+        left: Math.max(use.left - use.refilled, 0),
+        refilled: 0,
+      })
+    : fight;
 };

@@ -22,6 +22,12 @@ test("legendary actions refill when their monster's turn starts", () => {
   expect(left(after(bossWith({kind: 'legendary'}), nextTurn))).toBe(3);
 });
 
+test('Previous turn takes that refill back', () => {
+  expect(
+    left(after(bossWith({kind: 'legendary', left: 1}), nextTurn, previousTurn)),
+  ).toBe(1);
+});
+
 test('per-day uses count down and stay spent', () => {
   expect(left(after(bossWith({kind: 'day', left: 3}), spend, nextTurn))).toBe(
     2,

@@ -21,3 +21,8 @@ export const listOf = names =>
 
 /** Joins the parts that are present: "Level 3 · AC 15". */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+const HALF_AN_EMOJI = /[\ud800-\udbff]$/;
+
+export const cutTo = (text, length) =>
+  text.slice(0, length).replace(HALF_AN_EMOJI, '');

@@ -4,6 +4,7 @@ import {
   pick as pickDocuments,
   types,
 } from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 import ServiceError from './ServiceError';
@@ -27,11 +28,13 @@ const share = async (name, text) => {
   await clearCache();
   await RNFS.mkdir(exportFolder());
   await RNFS.writeFile(`${exportFolder()}/${name}`, text, 'utf8');
-  await Share.open({
+  const {dismissedAction} = await Share.open({
     url: `file://${exportFolder()}/${encodeURIComponent(name)}`,
     type: 'application/json',
     failOnCancel: false,
   });
+  // Android can report a real share as dismissed, so only iOS is believed.
+  return {isCancelled: Platform.OS === 'ios' && Boolean(dismissedAction)};
 };
 
 const checkSize = (size, maxBytes) => {

@@ -74,7 +74,9 @@ describe('share', () => {
   test('closing the sheet is no failure', async () => {
     RNShare.open.mockResolvedValueOnce({success: false});
 
-    await expect(files.share('a.json', '{}')).resolves.toBeUndefined();
+    await expect(files.share('a.json', '{}')).resolves.toEqual({
+      isCancelled: true,
+    });
   });
 
   test('a failed write rejects and shares nothing', async () => {

@@ -126,7 +126,7 @@ test("a caster's spell opens its page", async () => {
 test('dice tapped in rules text join the history', async () => {
   await open('Spells', 'Fireball');
 
-  await tap('Roll 8d6');
+  await tap('Roll 8d6', 'link');
 
   await openTab('Tools');
   expect(button(/^8d6 gave/)).toHaveTextContent(/Fireball/);

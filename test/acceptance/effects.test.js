@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {addCondition, changeHp, member, openCombat, row} from 'test/encounters';
-import {fillIn, tap} from 'test/renderApp';
+import {doubleTap, fillIn, tap} from 'test/renderApp';
 
 beforeEach(() =>
   openCombat({
@@ -83,10 +83,10 @@ test('an effect of over 999 rounds is refused', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a Down player takes death saves on their turn', async () => {
+test('a Down player takes one death save for a double tap', async () => {
   await changeHp('Mira', 'Damage', 40);
 
-  await tap('Failure');
+  await doubleTap('Failure');
 
   expect(
     screen.getByText('Death saves: 0 successes, 1 failure'),

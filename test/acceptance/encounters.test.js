@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {addCondition, member, openCombat, openEditor} from 'test/encounters';
 import {
   button,
@@ -183,4 +184,18 @@ test('when nothing fits, the suggestion says so', async () => {
   await tap('Giant', 'radio');
 
   expect(screen.getByText(/^Nothing fits/)).toBeOnTheScreen();
+});
+
+test("Android's back button closes a sheet and leaves its screen", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await openEditor({});
+  await tap('Add member');
+
+  // Android asks the newest listener first.
+  const [, onBack] = listen.mock.lastCall;
+  await act(async () => onBack());
+  await settle();
+
+  expect(button('Add monsters')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Level')).toBeNull();
 });

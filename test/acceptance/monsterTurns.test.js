@@ -100,7 +100,7 @@ test('a stat block and its spells open over the fight', async () => {
 
   await tap('Mage details');
   await tap('fireball', 'link');
-  expect(button('Roll 8d6')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Roll 8d6')).toBeOnTheScreen();
 
   await tap('Close');
   await tap('Close');

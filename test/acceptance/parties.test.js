@@ -107,7 +107,7 @@ test("a draft follows changes to its party's members", async () => {
 
 test("wounds carry into the party's next fight, visibly", async () => {
   await woundMira();
-  expect(button('Mira')).toHaveTextContent(/12 \/ 20 HP/);
+  expect(button(/^Mira,/)).toHaveTextContent(/12 \/ 20 HP/);
 
   await tap('Start combat');
 

@@ -15,7 +15,7 @@ test('the last tab used is remembered', async () => {
 
   await restartApp(services);
 
-  expect(screen.getByRole('tab', {name: 'Tools'})).toBeSelected();
+  expect(screen.getByRole('button', {name: 'Tools'})).toBeSelected();
 });
 
 test('a first launch that was interrupted recovers on Retry', async () => {

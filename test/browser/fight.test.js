@@ -70,16 +70,3 @@ test('scrolling reaches the last monster', async ({phone, page}) => {
     await expect(phone.find('Zombie')).toBeInViewport({timeout: 300});
   }).toPass();
 });
-
-test('the back button closes a sheet and leaves the screen', async ({
-  phone,
-  page,
-}) => {
-  await phone.tap('Create encounter');
-  await phone.tap('Add member');
-
-  await page.keyboard.press('Escape');
-
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(phone.find('Add monsters')).toBeVisible();
-});

@@ -9,7 +9,6 @@ import cloud from 'lucide-static/icons/cloud.svg';
 import copy from 'lucide-static/icons/copy.svg';
 import backspace from 'lucide-static/icons/delete.svg';
 import dice from 'lucide-static/icons/dices.svg';
-import download from 'lucide-static/icons/download.svg';
 import more from 'lucide-static/icons/ellipsis-vertical.svg';
 import flag from 'lucide-static/icons/flag.svg';
 import gem from 'lucide-static/icons/gem.svg';
@@ -23,7 +22,6 @@ import search from 'lucide-static/icons/search.svg';
 import settings from 'lucide-static/icons/settings.svg';
 import share from 'lucide-static/icons/share-2.svg';
 import shield from 'lucide-static/icons/shield.svg';
-import skull from 'lucide-static/icons/skull.svg';
 import sparkles from 'lucide-static/icons/sparkles.svg';
 import checked from 'lucide-static/icons/square-check.svg';
 import unchecked from 'lucide-static/icons/square.svg';
@@ -32,7 +30,6 @@ import swords from 'lucide-static/icons/swords.svg';
 import trash from 'lucide-static/icons/trash-2.svg';
 import alert from 'lucide-static/icons/triangle-alert.svg';
 import undo from 'lucide-static/icons/undo-2.svg';
-import upload from 'lucide-static/icons/upload.svg';
 import addPerson from 'lucide-static/icons/user-plus.svg';
 import person from 'lucide-static/icons/user.svg';
 import party from 'lucide-static/icons/users.svg';
@@ -55,7 +52,6 @@ export default {
   copy,
   d20,
   dice,
-  download,
   edit,
   expand,
   flag,
@@ -74,7 +70,6 @@ export default {
   settings,
   share,
   shield,
-  skull,
   sparkles,
   star,
   subtract,
@@ -82,6 +77,5 @@ export default {
   trash,
   unchecked,
   undo,
-  upload,
   wand,
 };

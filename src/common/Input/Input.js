@@ -1,3 +1,4 @@
+import {useEffect, useImperativeHandle, useRef} from 'react';
 import {Platform, TextInput} from 'react-native';
 import {useTheme} from 'theme/useTheme';
 import {useInputStyles} from './styles';
@@ -27,11 +28,30 @@ const KINDS = {
   address: {...VERBATIM, keyboardType: 'url'},
 };
 
-const Input = ({label, kind = 'text', isInvalid, style, ...props}) => {
+const Input = ({
+  ref,
+  autoFocus,
+  label,
+  kind = 'text',
+  isInvalid,
+  style,
+  ...props
+}) => {
   const styles = useInputStyles();
   const colors = useTheme();
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current);
+
+  // On iOS the native autoFocus ignores selectTextOnFocus, and focus() does not.
+  useEffect(() => {
+    if (autoFocus) {
+      input.current.focus();
+    }
+  }, [autoFocus]);
+
   return (
     <TextInput
+      ref={input}
       aria-label={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}

@@ -32,7 +32,11 @@ const ListRow = ({
   return (
     <Inline>
       {press.onPress ? (
-        <Touchable {...press} label={label} style={styles.main}>
+        <Touchable
+          {...press}
+          label={label}
+          accessibilityHint={caption || undefined}
+          style={styles.main}>
           {content}
         </Touchable>
       ) : (

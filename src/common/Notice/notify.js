@@ -1,13 +1,11 @@
-import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 import {failureMessage} from 'common/Attempt/failureMessage';
+import {announce} from './announce';
 
 /** Shows a Notice at the top for a few seconds, and speaks it. */
 export const notify = notice => {
   Toast.show({type: 'notice', props: notice});
-  AccessibilityInfo.announceForAccessibility(
-    `${notice.title} ${notice.figure ?? ''}`.trim(),
-  );
+  announce(`${notice.title} ${notice.figure ?? ''}`.trim());
 };
 
 export const notifyFailure = (error, fallbackMessage) =>

@@ -7,15 +7,10 @@ import {useSheet} from 'common/Sheet/useSheet';
 import {Prose} from 'common/Text/Text';
 import Touchable from 'common/Touchable/Touchable';
 
+const PLACEHOLDER = 'Choose';
+
 /** A field whose value is chosen in a sheet. A list `value` takes several. */
-const Select = ({
-  label,
-  options,
-  value,
-  placeholder = 'Choose',
-  error,
-  onChange,
-}) => {
+const Select = ({label, options, value, error, onChange}) => {
   const styles = useInputStyles();
   const sheet = useSheet();
   const chosen = options
@@ -36,11 +31,11 @@ const Select = ({
   return (
     <Field label={label} error={error}>
       <Touchable
-        label={`${label}: ${chosen || placeholder}`}
+        label={`${label}: ${chosen || PLACEHOLDER}`}
         onPress={handlePress}
         style={[styles.box, styles.select, error && styles.invalid]}>
         <Fill>
-          <Prose tone={chosen ? 'ink' : 'muted'}>{chosen || placeholder}</Prose>
+          <Prose tone={chosen ? 'ink' : 'muted'}>{chosen || PLACEHOLDER}</Prose>
         </Fill>
         <Icon name="expand" tone="muted" />
       </Touchable>

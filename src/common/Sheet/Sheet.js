@@ -1,6 +1,7 @@
 import {useContext, useEffect} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsKeyboardOpen} from 'common/AppFrame/useIsKeyboardOpen';
 import ErrorText from 'common/ErrorText/ErrorText';
 import IconButton from 'common/IconButton/IconButton';
 import {Fill, Inline, Stack} from 'common/Layout/Layout';
@@ -33,7 +34,8 @@ const Sheet = ({
   const styles = useStyles();
   const sheet = useSheet();
   const layer = useContext(SheetLayerContext);
-  const {bottom} = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const bottom = useIsKeyboardOpen() ? 0 : insets.bottom;
 
   useEffect(() => {
     layer.isDirty = isDirty;

@@ -1,21 +1,21 @@
 import {memo} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button/Button';
 import {Fill, Inline} from 'common/Layout/Layout';
+import {announce} from 'common/Notice/announce';
 import {notifyFailure} from 'common/Notice/notify';
 import {Body} from 'common/Text/Text';
 import {undoLastAction} from 'store/actions';
 import {selectLastAction} from 'store/selectors';
 import {TOUCH_SIZE, space} from 'theme/metrics';
 
-const announce = label =>
-  AccessibilityInfo.announceForAccessibility(`Undone: ${label}`);
+const announceUndone = label => announce(`Undone: ${label}`);
 
 const UndoButton = memo(({encounterId}) => {
   const dispatch = useDispatch();
   const handleUndo = () =>
-    dispatch(undoLastAction(encounterId)).then(announce, notifyFailure);
+    dispatch(undoLastAction(encounterId)).then(announceUndone, notifyFailure);
   return (
     <Button title="Undo" icon="undo" variant="link" onPress={handleUndo} />
   );

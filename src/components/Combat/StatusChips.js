@@ -6,7 +6,7 @@ import Touchable from 'common/Touchable/Touchable';
 import EffectSheet from 'components/Effects/EffectSheet';
 import {timeLeft} from 'components/Effects/effectWording';
 import {healthBadges} from 'components/HitPoints/healthWording';
-import {liveEffects} from 'rules/fight';
+import {shownEffects} from 'rules/effects';
 import {dotted} from 'rules/wording';
 import {space} from 'theme/metrics';
 
@@ -32,7 +32,7 @@ const StatusChips = ({combatant, isActive, isConcentrating, controls}) => (
         <Badge {...badge} />
       </View>
     ))}
-    {liveEffects(combatant).map(effect => (
+    {shownEffects(combatant).map(effect => (
       <Touchable
         key={effect.id}
         label={`${effect.name}, ${timeLeft(effect)}`}

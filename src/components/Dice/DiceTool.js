@@ -4,6 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {failureMessage} from 'common/Attempt/failureMessage';
 import Card from 'common/Card/Card';
 import EmptyState from 'common/EmptyState/EmptyState';
+import {announce} from 'common/Notice/announce';
 import Page from 'common/Screen/Page';
 import {useQuery} from 'hooks/useQuery';
 import {loadRolls, rollExpression} from 'store/actions';
@@ -31,7 +32,9 @@ const DiceTool = ({renderScreen}) => {
   const handleRoll = useCallback(
     async wanted => {
       try {
-        setNote(noteOn(wanted, await dispatch(rollExpression(wanted))));
+        const roll = await dispatch(rollExpression(wanted));
+        announce(`Total ${roll.total}`);
+        setNote(noteOn(wanted, roll));
         setError(null);
         Keyboard.dismiss();
         page.current?.scrollTo({y: 0});

@@ -12,7 +12,7 @@ const ModeChips = ({mode, isShort = false, onChange}) =>
       label={title}
       isOn={each === mode}
       onPress={() => onChange(each === mode ? 'normal' : each)}
-      style={styles.chip}
+      style={!isShort && styles.chip}
     />
   ));
 

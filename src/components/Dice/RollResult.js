@@ -12,11 +12,7 @@ const RollResult = ({roll, note}) => {
   const {label, expression, dice, modifier, total, mode} = roll;
   return (
     <Card>
-      <View
-        accessible
-        role="status"
-        aria-live="polite"
-        aria-label={`Total ${total}`}>
+      <View accessible role="status" aria-label={`Total ${total}`}>
         <Display tone="accent" style={styles.centred}>
           {formatNumber(total)}
         </Display>

@@ -1,6 +1,7 @@
 import Button from 'common/Button/Button';
 import {Fill, Inline} from 'common/Layout/Layout';
 import {Caption, Label} from 'common/Text/Text';
+import {useOneShot} from 'hooks/useOneShot';
 import {
   keepConcentration,
   loseConcentration,
@@ -10,6 +11,8 @@ import {
 /** Shows only while someone owes a concentration save. */
 const ConcentrationPrompt = ({fight, onPlay}) => {
   const save = pendingConcentrationSave(fight);
+  const once = useOneShot();
+  const answer = action => once(() => onPlay(action, save));
   return (
     save && (
       <Inline>
@@ -23,13 +26,13 @@ const ConcentrationPrompt = ({fight, onPlay}) => {
           title="Kept"
           label="Kept concentration"
           variant="outline"
-          onPress={() => onPlay(keepConcentration, save)}
+          onPress={() => answer(keepConcentration)}
         />
         <Button
           title="Lost"
           label="Lost concentration"
           variant="danger"
-          onPress={() => onPlay(loseConcentration, save)}
+          onPress={() => answer(loseConcentration)}
         />
       </Inline>
     )

@@ -13,8 +13,7 @@ import {timeLeft} from './effectWording';
 
 /** One effect: when it counts down, its rules, and the ways to end it. */
 const EffectSheet = ({fight, play, ownerId, effect}) => {
-  const {id, name, isCondition, roundsLeft, countsAt, turnOfId, casterId} =
-    effect;
+  const {name, isCondition, roundsLeft, countsAt, turnOfId, casterId} = effect;
   const {submit, error} = useSheetSubmit();
   const {data: rules} = useQuery(loadEffectRules, {name, isCondition});
 
@@ -40,9 +39,7 @@ const EffectSheet = ({fight, play, ownerId, effect}) => {
             title="Remove"
             label={`Remove ${name}`}
             variant="danger"
-            onPress={() =>
-              submit(() => play(removeEffect, {ownerId, effectId: id}))
-            }
+            onPress={() => submit(() => play(removeEffect, {ownerId, effect}))}
           />
         </>
       }>

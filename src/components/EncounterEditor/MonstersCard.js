@@ -22,7 +22,7 @@ const MonstersCard = ({encounter}) => {
   const startCombat = useStartCombat(id);
   const isDraft = status === 'draft';
 
-  const countOf = ({monsterId, name, count}) =>
+  const renderCount = ({monsterId, name, count}) =>
     isDraft ? (
       <Stepper
         name={name}
@@ -54,7 +54,7 @@ const MonstersCard = ({encounter}) => {
           key={entry.id}
           title={entry.name}
           caption={worthOf(entry)}
-          controls={countOf(entry)}
+          controls={renderCount(entry)}
           onPress={() =>
             navigation.navigate(ENTRY_DETAIL, {
               kind: 'monsters',

@@ -21,8 +21,8 @@ const Facts = ({facts}) => (
 
 const styles = StyleSheet.create({
   fact: {flexDirection: 'row', gap: space.sm, paddingVertical: 10},
-  label: {flex: 2},
-  value: {flex: 4},
+  label: {flex: 3},
+  value: {flex: 5},
 });
 
 export default Facts;

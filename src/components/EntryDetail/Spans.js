@@ -5,7 +5,22 @@ import {themedStyles} from 'theme/useTheme';
 
 const NO_BREAK = '\u00a0';
 
-/** Runs of rules text, to go inside a type component. Dice roll and spells open. */
+const isBracketedRoll = (spans, index) =>
+  spans[index]?.roll &&
+  spans[index - 1]?.text.endsWith('(') &&
+  spans[index + 1]?.text.startsWith(')');
+
+// A roll's highlight stands in for its brackets, and "Cha" keeps its "+11" on one line.
+const textBetweenRolls = (spans, index) => {
+  const text = spans[index].text.slice(
+    isBracketedRoll(spans, index - 1) ? 1 : 0,
+    isBracketedRoll(spans, index + 1) ? -1 : undefined,
+  );
+  return spans[index + 1]?.roll ? text.replace(/ $/, NO_BREAK) : text;
+};
+
+// Runs of rules text, to go inside a type component. Dice roll and spells open.
+// Both are links, the one role that TalkBack can press within a text.
 const Spans = ({spans, rollLabel, onOpenSpell}) => {
   const styles = useStyles();
   const roll = useRoll();
@@ -19,7 +34,7 @@ const Spans = ({spans, rollLabel, onOpenSpell}) => {
       return (
         <Text
           key={index}
-          role="button"
+          role="link"
           aria-label={`Roll ${span.text}`}
           onPress={() => roll(span.roll, rollLabel)}
           style={styles.roll}>
@@ -38,10 +53,7 @@ const Spans = ({spans, rollLabel, onOpenSpell}) => {
         </Text>
       );
     }
-    // "Cha" stays on the line of its "+11".
-    const text = spans[index + 1]?.roll
-      ? span.text.replace(/ $/, NO_BREAK)
-      : span.text;
+    const text = textBetweenRolls(spans, index);
     return span.isItalic || span.isBold ? (
       <Text key={index} style={emphasis}>
         {text}

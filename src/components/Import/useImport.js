@@ -1,66 +1,69 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {failureMessage} from 'common/Attempt/failureMessage';
+import Sheet from 'common/Sheet/Sheet';
+import {useSheet} from 'common/Sheet/useSheet';
+import Working from 'common/Working/Working';
 import {applyImport, readImport} from 'store/actions';
+import ConflictSheet from './ConflictSheet';
+import ImportFailure from './ImportFailure';
+import ImportSummary from './ImportSummary';
 
-// Reading holds the thread, so the sheet gets time to show that it is working.
+// The work holds the thread, so its sheet first gets time to show.
 const SHOW_SHEET_MS = 50;
 
-/**
- * Takes a file through an import. `step` is 'working', then 'conflict' if ids
- * already exist, and ends as 'done' with a `summary` or 'failed' with an `error`.
- */
-export const useImport = (file, onImported) => {
+/** Gives the function that takes a `{name, text}` file through an import, sheet by sheet. */
+export const useImport = onImported => {
   const dispatch = useDispatch();
-  const [state, setState] = useState({step: 'working'});
-  const isWriting = useRef(false);
+  const sheet = useSheet();
 
-  const write = useCallback(
-    async (plan, onConflict) => {
-      if (isWriting.current) {
+  const showWorking = (file, doing) => {
+    sheet.open(
+      <Sheet title="Importing" caption={file.name}>
+        <Working title={doing} />
+      </Sheet>,
+    );
+    return new Promise(resolve => setTimeout(resolve, SHOW_SHEET_MS));
+  };
+
+  const write = async (file, plan, onConflict) => {
+    await showWorking(file, 'Saving…');
+    try {
+      const summary = await dispatch(applyImport(plan, onConflict));
+      sheet.open(<ImportSummary summary={summary} />);
+      onImported?.(file, summary);
+    } catch (error) {
+      sheet.open(
+        <ImportFailure
+          file={file}
+          message={failureMessage(error)}
+          onRetry={() => write(file, plan, onConflict)}
+        />,
+      );
+    }
+  };
+
+  return async file => {
+    await showWorking(file, 'Checking every record…');
+    try {
+      const plan = await dispatch(readImport(file));
+      if (plan.conflictCount === 0) {
+        await write(file, plan, 'keepBoth');
         return;
       }
-      isWriting.current = true;
-      setState({step: 'working'});
-      try {
-        const summary = await dispatch(applyImport(plan, onConflict));
-        setState({step: 'done', summary});
-        onImported?.(summary);
-      } catch (failure) {
-        isWriting.current = false;
-        setState({
-          step: 'failed',
-          error: failureMessage(failure),
-          retry: () => write(plan, onConflict),
-        });
-      }
-    },
-    [dispatch, onImported],
-  );
-
-  useEffect(() => {
-    const read = async () => {
-      try {
-        const plan = await dispatch(readImport(file));
-        if (plan.conflictCount > 0) {
-          setState({
-            step: 'conflict',
-            count: plan.conflictCount,
-            resolve: onConflict => write(plan, onConflict),
-          });
-        } else {
-          await write(plan, 'keepBoth');
-        }
-      } catch (failure) {
-        setState({
-          step: 'failed',
-          error: failureMessage(failure, "Couldn't read this file"),
-        });
-      }
-    };
-    const timer = setTimeout(read, SHOW_SHEET_MS);
-    return () => clearTimeout(timer);
-  }, [dispatch, file, write]);
-
-  return state;
+      sheet.open(
+        <ConflictSheet
+          file={file}
+          count={plan.conflictCount}
+          onChoose={choice => write(file, plan, choice)}
+        />,
+      );
+    } catch (error) {
+      sheet.open(
+        <ImportFailure
+          file={file}
+          message={failureMessage(error, "Couldn't read this file")}
+        />,
+      );
+    }
+  };
 };

@@ -3,13 +3,13 @@ import Icon from 'common/Icon/Icon';
 import IconButton from 'common/IconButton/IconButton';
 import ListRow from 'common/ListRow/ListRow';
 import {notify} from 'common/Notice/notify';
-import {copyName} from 'store/actions';
+import {copyText} from 'store/actions';
 
 const NameRow = ({name, caption, isFavorite, onToggle}) => {
   const dispatch = useDispatch();
 
   const handleCopy = () => {
-    dispatch(copyName(name));
+    dispatch(copyText(name));
     notify({icon: 'copy', title: `Copied ${name}`});
   };
 

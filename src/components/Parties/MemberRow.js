@@ -7,9 +7,11 @@ import {dotted} from 'rules/wording';
 const MemberRow = ({member, showsWounds = true, controls, onPress}) => {
   const {name, level, maxHp, currentHp, ac} = member;
   const isWounded = showsWounds && currentHp !== null;
+  const wounds = `${currentHp} / ${maxHp} HP`;
   return (
     <ListRow
       title={name}
+      label={isWounded ? `${name}, ${wounds}` : name}
       caption={dotted(
         `Level ${level}`,
         maxHp !== null && !isWounded && `${maxHp} HP`,
@@ -17,7 +19,7 @@ const MemberRow = ({member, showsWounds = true, controls, onPress}) => {
       )}
       controls={controls}
       onPress={onPress}>
-      {isWounded && <Badge title={`${currentHp} / ${maxHp} HP`} hue="yellow" />}
+      {isWounded && <Badge title={wounds} hue="yellow" />}
       {onPress && !controls && <Chevron />}
     </ListRow>
   );

@@ -7,8 +7,7 @@ import ListRow from 'common/ListRow/ListRow';
 import AddEffectSheet from 'components/Effects/AddEffectSheet';
 import EffectSheet from 'components/Effects/EffectSheet';
 import {timeLeft} from 'components/Effects/effectWording';
-import {removeEffect} from 'rules/effects';
-import {liveEffects} from 'rules/fight';
+import {removeEffect, shownEffects} from 'rules/effects';
 
 const KindBadge = ({effect}) => {
   if (effect.casterId) {
@@ -19,7 +18,7 @@ const KindBadge = ({effect}) => {
 
 const EffectsCard = ({player, controls}) => {
   const ownerId = player.id;
-  const effects = liveEffects(player);
+  const effects = shownEffects(player);
   return (
     <Card
       isList
@@ -42,9 +41,7 @@ const EffectsCard = ({player, controls}) => {
             <IconButton
               icon="close"
               label={`Remove ${effect.name}`}
-              onPress={() =>
-                controls.tap(removeEffect, {ownerId, effectId: effect.id})
-              }
+              onPress={() => controls.tap(removeEffect, {ownerId, effect})}
             />
           }>
           <KindBadge effect={effect} />

@@ -1,8 +1,8 @@
-import {useCallback, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import FailureState from 'common/EmptyState/FailureState';
 import IconButton from 'common/IconButton/IconButton';
+import {useAnnouncement} from 'common/Notice/announce';
 import Notice from 'common/Notice/Notice';
 import Page from 'common/Screen/Page';
 import Screen from 'common/Screen/Screen';
@@ -21,13 +21,8 @@ const Tracker = ({fight}) => {
   const [player] = fight.combatants;
   // The notice stays until the next action, since a player may have looked away.
   const [notice, setNotice] = useState(null);
-  const showNotice = useCallback(text => {
-    setNotice(text);
-    if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
-  }, []);
-  const controls = useFightControls(SOURCE, showNotice);
+  useAnnouncement(notice);
+  const controls = useFightControls(SOURCE, setNotice);
 
   return (
     <Screen

@@ -4,9 +4,8 @@ import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import ErrorText from 'common/ErrorText/ErrorText';
 import {Inline} from 'common/Layout/Layout';
-import {useSheet} from 'common/Sheet/useSheet';
 import {Body, Caption} from 'common/Text/Text';
-import ImportSheet from 'components/Import/ImportSheet';
+import {useImport} from 'components/Import/useImport';
 import {exportToFile, pickImportFile} from 'store/actions';
 import {selectSettings} from 'store/selectors';
 
@@ -20,14 +19,14 @@ const MOMENT = {
 
 const FilesCard = () => {
   const dispatch = useDispatch();
-  const sheet = useSheet();
+  const importFile = useImport();
   const {attempt, error} = useAttempt();
   const {lastExportAt} = useSelector(selectSettings);
 
-  const importFile = async () => {
+  const pickAndImport = async () => {
     const file = await dispatch(pickImportFile());
     if (file) {
-      sheet.open(<ImportSheet file={file} />);
+      await importFile(file);
     }
   };
 
@@ -52,7 +51,7 @@ const FilesCard = () => {
           grow
           title="Import from file"
           variant="outline"
-          onPress={() => attempt(importFile, "Couldn't read this file")}
+          onPress={() => attempt(pickAndImport, "Couldn't read this file")}
         />
       </Inline>
       <ErrorText message={error} />

@@ -4,7 +4,7 @@ import {useAttempt} from 'common/Attempt/useAttempt';
 import ConfirmDialog from 'common/ConfirmDialog/ConfirmDialog';
 import {notify} from 'common/Notice/notify';
 import {useSheet} from 'common/Sheet/useSheet';
-import ImportSheet from 'components/Import/ImportSheet';
+import {useImport} from 'components/Import/useImport';
 import {useQuery} from 'hooks/useQuery';
 import {useSave} from 'hooks/useSave';
 import {
@@ -40,7 +40,12 @@ export const useCloud = () => {
   };
 
   const connect = server =>
-    start('Waiting for sign-in…', () => dispatch(connectCloud(server)));
+    start('Waiting for sign-in…', async () => {
+      const isConnected = await dispatch(connectCloud(server));
+      if (!isConnected) {
+        notify({icon: 'alert', title: 'Access was not allowed'});
+      }
+    });
 
   const upload = overwrite =>
     start('Exporting…', async () => {
@@ -52,7 +57,7 @@ export const useCloud = () => {
       sheet.push(
         <ConfirmDialog
           title="The cloud file has changed"
-          message="It was edited since this phone last read or wrote it. To keep those edits, cancel and import it first."
+          message="It is not the file that this phone last read or wrote. To keep what it holds, cancel and import it first."
           choices={[
             {title: 'Overwrite cloud file', onChoose: () => upload(true)},
           ]}
@@ -60,13 +65,12 @@ export const useCloud = () => {
       );
     });
 
-  const download = async () => {
-    const file = await dispatch(downloadBackup());
-    // Skipped records exist only in the cloud, so an export must still ask first.
-    const handleImported = ({skipped}) =>
-      skipped.length === 0 && save(markBackupSeen(file.text));
-    sheet.push(<ImportSheet file={file} onImported={handleImported} />);
-  };
+  // Skipped records exist only in the cloud, so an export must still ask first.
+  const importFile = useImport(
+    (file, {skipped}) =>
+      skipped.length === 0 && save(markBackupSeen(file.text)),
+  );
+  const download = () => dispatch(downloadBackup()).then(importFile);
 
   return {
     doing,

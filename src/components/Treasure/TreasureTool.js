@@ -10,12 +10,12 @@ import Dock from 'common/Screen/Dock';
 import Page from 'common/Screen/Page';
 import {useSheet} from 'common/Sheet/useSheet';
 import EncounterChoiceSheet from 'components/EncounterList/EncounterChoiceSheet';
-import {CR_BANDS} from 'rules/treasure';
+import {CR_BANDS, TREASURE_KINDS} from 'rules/treasure';
 import {generateTreasure, saveTreasure} from 'store/actions';
 import TreasureCard from './TreasureCard';
 import {useOpenItem} from './useOpenItem';
 
-const KINDS = toOptions(['individual', 'hoard']);
+const KINDS = toOptions(TREASURE_KINDS);
 const BANDS = toOptions(CR_BANDS, band => `CR ${band}`);
 
 const TreasureTool = ({renderScreen}) => {

@@ -1,10 +1,8 @@
 import {MAX_NAME_LENGTH} from 'rules/limits';
-
-const HALF_AN_EMOJI = /[\ud800-\udbff]$/;
+import {cutTo} from 'rules/wording';
 
 /** A long title is shortened, since it shouldn't cost the whole book. */
-export const toSource = title =>
-  title.slice(0, MAX_NAME_LENGTH).replace(HALF_AN_EMOJI, '').trim();
+export const toSource = title => cutTo(title, MAX_NAME_LENGTH).trim();
 
 /** "Bog Book.xml" and its second download, "Bog Book (1).xml", are one book. */
 export const sourceFromFileName = name =>

@@ -9,12 +9,6 @@ import {readAllRecords, readSharedRecords} from './exportQueries';
 import {importChanges} from './importChanges';
 import {readStored} from './importQueries';
 import {matchRecords} from './matchRecords';
-import {
-  countEntries,
-  readSources,
-  readUsedMonsters,
-  sourceRemoval,
-} from './sourceQueries';
 
 const PICK_FAULTS = {
   tooLarge: TOO_LARGE,
@@ -35,8 +29,10 @@ export const exportToFile =
     const text = await dispatch(buildBackup());
     const exportedAt = now();
     const [day] = exportedAt.split('T');
-    await files.share(fileNameFor(`backup ${day}`), text);
-    await dispatch(saveSettings({lastExportAt: exportedAt}));
+    const {isCancelled} = await files.share(fileNameFor(`backup ${day}`), text);
+    if (!isCancelled) {
+      await dispatch(saveSettings({lastExportAt: exportedAt}));
+    }
   };
 
 export const shareRecord =
@@ -87,14 +83,4 @@ export const applyImport = ({contents}, onConflict) =>
       skipped,
       counts: byKind(kind => matches[kind].length),
     };
-  });
-
-export const loadSources = () => databaseJob(({db}) => readSources(db));
-
-export const removeSource = source =>
-  databaseJob(async ({db}) => {
-    const total = await countEntries(db, source);
-    const kept = await readUsedMonsters(db, source);
-    await db.write(sourceRemoval(source));
-    return {removed: total - kept.length, kept};
   });

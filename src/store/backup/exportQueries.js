@@ -1,6 +1,6 @@
 import Refusal from 'rules/Refusal';
 import {MONSTER_USES} from 'store/compendium/compendiumQueries';
-import {groupedBy, nestEncounter, nestParty, without} from './nestRecords';
+import {finderBy, nestEncounter, nestParty, without} from './nestRecords';
 
 const CHILD_ORDER = {
   partyMembers: 'position',
@@ -23,12 +23,12 @@ const readEncounters = async (db, id) => {
   const children = {};
   for (const [table, order] of Object.entries(CHILD_ORDER)) {
     const clause = `${where('encounterId')} ORDER BY ${order}`;
-    children[table] = groupedBy(
+    children[table] = finderBy(
       'encounterId',
       await db.select(table, clause, params),
     );
   }
-  children.fightLog = groupedBy(
+  children.fightLog = finderBy(
     'encounterId',
     await db.query(
       `SELECT encounterId, round, label FROM fightLog
@@ -46,7 +46,7 @@ const readEncounters = async (db, id) => {
 
 const readParties = async db => {
   const characters = await db.select('characters', 'ORDER BY position');
-  const charactersOf = groupedBy('partyId', characters);
+  const charactersOf = finderBy('partyId', characters);
   const rows = await db.select('parties', 'ORDER BY rowid');
   return rows.map(party => nestParty(party, charactersOf(party.id)));
 };

@@ -1,4 +1,4 @@
-import {groupedBy} from './nestRecords';
+import {finderBy} from './nestRecords';
 
 /**
  * A character keeps its id, and so its place in other encounters, unless that
@@ -33,7 +33,7 @@ export const importCharacters = (parties, storedCharacters, newId) => {
   const untouched = stored
     .filter(({partyId}) => !partyIds.has(partyId))
     .map(row => ({...row, fileId: row.id}));
-  const charactersOf = groupedBy('partyId', [...rows, ...untouched]);
+  const charactersOf = finderBy('partyId', [...rows, ...untouched]);
   return {
     changes: [
       {table: 'characters', remove: dropped.map(({id}) => id)},

@@ -4,7 +4,7 @@ import {sortCombatants} from 'rules/initiative';
 // Turns rows into the records of a file, where children sit inside their owner.
 
 /** Gives a function that finds the rows whose `column` has a given value. */
-export const groupedBy = (column, rows) => {
+export const finderBy = (column, rows) => {
   const groups = groupBy(rows, row => row[column]);
   return value => groups.get(value) ?? [];
 };
@@ -34,7 +34,7 @@ export const nestEncounter = ({activeId, ...encounter}, rowsIn) => {
   const combatants = sortCombatants(rowsIn('combatants'));
   const memberId = localIds(members, 'member');
   const combatantId = localIds(combatants, 'combatant');
-  const effectsOf = groupedBy('ownerId', rowsIn('effects'));
+  const effectsOf = finderBy('ownerId', rowsIn('effects'));
   return {
     ...encounter,
     currentTurnIndex: Math.max(

@@ -1,6 +1,4 @@
-import {MAX_IMPORT_BYTES} from 'rules/limits';
-
-const MAX_MEGABYTES = MAX_IMPORT_BYTES / 1024 / 1024;
+import {SIZE_LIMIT} from 'formats/fileLimits';
 
 /** What the user reads, by the failure's code. */
 export const CLOUD_MESSAGES = {
@@ -27,6 +25,6 @@ export const CLOUD_MESSAGES = {
     'The server refused the request. Check that the folder address is a WebDAV folder.',
   full: 'Your cloud storage is full. Free some space and try again.',
   overServerLimit: 'The backup is larger than the server accepts.',
-  tooLarge: `The cloud backup is larger than the limit of ${MAX_MEGABYTES} MB.`,
+  tooLarge: `The cloud backup is larger than the limit of ${SIZE_LIMIT}.`,
   notUtf8: "The cloud backup isn't UTF-8 text. Save it as UTF-8 and try again.",
 };

@@ -1,6 +1,6 @@
 import {MAX_IMPORT_BYTES} from 'rules/limits';
 import Refusal from 'rules/Refusal';
-import {reportError} from 'store/preferences/preferencesThunks';
+import {reportError} from 'store/device/deviceThunks';
 import {selectSettings} from 'store/settings/settingsSelectors';
 import {saveSettings} from 'store/settings/settingsThunks';
 import {CLOUD_MESSAGES} from './cloudMessages';

@@ -74,9 +74,3 @@ export const undoLastAction = encounterId =>
 /** Every line of a fight's log, newest first. */
 export const loadFightLog = encounterId =>
   databaseJob(({db}) => readFightLog(db, encounterId));
-
-export const keepScreenAwake =
-  isOn =>
-  (_, __, {display}) => {
-    display.keepAwake(isOn);
-  };

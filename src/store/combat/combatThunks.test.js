@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {activeIndex, indexOfCombatant} from 'rules/fight';
 import {addMonsters, removeCombatant} from 'rules/roster';
 import {nextTurn} from 'rules/turns';
 import * as actions from 'store/actions';
@@ -83,13 +84,17 @@ test('nothing is left pointing at a combatant that is gone', () =>
     }),
   ));
 
-// An import gives every child a new id, so ids are compared by place in the order.
+// An import renumbers ids and positions, so a link is compared by where it points.
 const withoutIds = fight =>
-  JSON.stringify(stateOf(fight), (key, value) =>
-    /^id$|Id$/.test(key)
-      ? fight.combatants.findIndex(({id}) => id === value)
-      : value,
-  );
+  JSON.stringify(stateOf(fight), (key, value) => {
+    if (key === 'activeId') {
+      return activeIndex(fight);
+    }
+    if (key === 'casterId' || key === 'turnOfId') {
+      return indexOfCombatant(fight, value);
+    }
+    return ['id', 'refId', 'position'].includes(key) ? undefined : value;
+  });
 
 test('a fight exported at any moment resumes the same on another phone', () =>
   forRandomFights(async ({id, current, dispatch, playAtRandom}) => {
@@ -148,6 +153,7 @@ test('Undo brings a combatant back without its deleted monster', async () => {
   await play(addMonsters, {monster, count: 1});
   await play(removeCombatant, {id: idOf('Imp')});
   await dispatch(actions.deleteEntry({kind: 'monsters', id: 'mine'}));
+  await dispatch(actions.loadFight(id));
 
   await dispatch(actions.undoLastAction(id));
 

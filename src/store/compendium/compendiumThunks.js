@@ -1,3 +1,4 @@
+import Refusal from 'rules/Refusal';
 import {databaseJob} from 'store/databaseJob';
 import {
   findEntries,
@@ -44,4 +45,10 @@ export const loadEncountersUsing = monsterId =>
   databaseJob(({db}) => readEncountersUsing(db, monsterId));
 
 export const deleteEntry = ({kind, id}) =>
-  databaseJob(({db}) => db.write([{table: kind, remove: [id]}]));
+  databaseJob(async ({db}) => {
+    // A monster that joined in mid-fight has no foreign key to hold it.
+    if (kind === 'monsters' && (await readEncountersUsing(db, id)).length > 0) {
+      throw new Refusal('An encounter uses this monster');
+    }
+    await db.write([{table: kind, remove: [id]}]);
+  });

@@ -9,11 +9,6 @@ export const inventNames =
   (_, __, {random}) =>
     generateNames({ancestry, gender}, random).map(name => ({name, ancestry}));
 
-export const copyName =
-  name =>
-  (_, __, {clipboard}) =>
-    clipboard.copy(name);
-
 export const loadFavoriteNames = () =>
   databaseJob(({db}) => db.select(table, 'ORDER BY rowid DESC'));
 

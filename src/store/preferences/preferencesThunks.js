@@ -1,4 +1,4 @@
-import {selectPreferences} from './preferencesSelectors';
+import {reportError} from 'store/device/deviceThunks';
 import {preferencesChanged} from './preferencesSlice';
 
 export const loadPreferences =
@@ -12,15 +12,6 @@ export const savePreferences =
   async (dispatch, _, {preferences}) => {
     await preferences.save(values);
     dispatch(preferencesChanged(values));
-  };
-
-/** The only way to the crash reporter, so nothing gets past the opt-in. */
-export const reportError =
-  error =>
-  (_, getState, {crashReporter}) => {
-    if (selectPreferences(getState()).crashReportsOptIn) {
-      crashReporter.report(error);
-    }
   };
 
 /** Forgetting a tab loses nothing, so a failure is not worth a message. */

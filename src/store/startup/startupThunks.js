@@ -1,7 +1,5 @@
-import {
-  loadPreferences,
-  reportError,
-} from 'store/preferences/preferencesThunks';
+import {reportError} from 'store/device/deviceThunks';
+import {loadPreferences} from 'store/preferences/preferencesThunks';
 import {loadSettings} from 'store/settings/settingsThunks';
 
 export const startApp =

@@ -1,6 +1,6 @@
 import monsters from 'assets/content/monsters.json';
 import {allFeatures, statBlock} from 'test/statBlocks';
-import {usesOf} from './useLimits';
+import {usesOf} from './limitedAbilities';
 
 const usesFor = (name, text = '') =>
   usesOf(statBlock({traits: [{name, text}]}));
@@ -17,6 +17,7 @@ test('legendary actions start full', () => {
       left: 3,
       rechargeOn: null,
       rolledRound: 0,
+      refilled: 0,
       isSpell: false,
     },
   ]);

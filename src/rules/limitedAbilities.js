@@ -9,6 +9,7 @@ const counter = (name, {kind, max, rechargeOn}, isSpell) => ({
   left: max,
   rechargeOn,
   rolledRound: 0,
+  refilled: 0,
   isSpell,
 });
 
@@ -42,7 +43,8 @@ const withUniqueNames = counters => {
 
 /**
  * What a monster can use only so often, as `{name, kind, max, left, rechargeOn,
- * rolledRound, isSpell}`. A kind is 'legendary', 'recharge', 'day' or 'rest'.
+ * rolledRound, refilled, isSpell}`. A kind is 'legendary', 'recharge', 'day' or
+ * 'rest'. `rolledRound` is when it last rolled or refilled, and `refilled` by how much.
  */
 export const usesOf = monster => {
   const features = featuresOf(monster);

@@ -1,6 +1,6 @@
 import {ENTRY_KINDS} from 'rules/entries';
+import {groupBy} from 'rules/groupBy';
 import {MONSTER_USES} from 'store/compendium/compendiumQueries';
-import {groupedBy} from './nestRecords';
 
 const CUSTOM_ENTRIES = ENTRY_KINDS.map(
   kind => `SELECT source, '${kind}' AS kind FROM ${kind} WHERE isCustom`,
@@ -33,11 +33,9 @@ export const readUsedMonsters = async (db, source) => {
       ORDER BY searchName, encounter`,
     [source],
   );
-  const usesOf = groupedBy('monsterId', uses);
-  const names = new Map(uses.map(({monsterId, name}) => [monsterId, name]));
-  return [...names].map(([id, name]) => ({
-    name,
-    encounters: usesOf(id).map(({encounter}) => encounter),
+  return [...groupBy(uses, use => use.monsterId).values()].map(rows => ({
+    name: rows[0].name,
+    encounters: rows.map(({encounter}) => encounter),
   }));
 };
 

@@ -1,5 +1,5 @@
+import {loadSources, removeSource} from 'store/actions';
 import {aMonster, fullLists, startWithFiles} from 'test/startWithFiles';
-import {loadSources, removeSource} from './backupThunks';
 
 test('the sources are those of custom entries, with their counts', async () => {
   const {dispatch} = await startWithFiles(fullLists());
