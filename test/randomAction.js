@@ -9,6 +9,7 @@ import {activeCombatant, liveEffects, statBlockOf} from 'rules/fight';
 import {dealDamage, grantTempHp, heal} from 'rules/hitPoints';
 import {rollInitiative, setInitiative} from 'rules/initiative';
 import * as roster from 'rules/roster';
+import {saveAttacksOf} from 'rules/saveAttacks';
 import {hasPreviousTurn, nextTurn, previousTurn} from 'rules/turns';
 import {stepUse} from 'rules/uses';
 
@@ -46,7 +47,8 @@ export const randomAction = (fight, random) => {
   const targets = [{id, saved: isTrue()}];
   const active = activeCombatant(fight);
   const statBlock = statBlockOf(fight, active);
-  const attack = statBlock && any(attacksOf(statBlock));
+  const attack =
+    statBlock && any([...attacksOf(statBlock), ...saveAttacksOf(statBlock)]);
   const effect = any(liveEffects(someone));
   const use = any(someone.uses.filter(({left}) => left > 0));
 

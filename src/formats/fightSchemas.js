@@ -92,7 +92,7 @@ const damage = list(
   }),
 );
 
-export const attackSchema = record({
+const rolledToHit = record({
   name: requiredLine,
   mode: choice(['normal', 'adv', 'dis'], 'normal'),
   natural: wholeNumber(1, 20),
@@ -102,6 +102,15 @@ export const attackSchema = record({
     record({label: line, replaces: flag, isOn: flag, damage, group: line}),
   ),
 });
+
+const rolledForSave = rolledToHit
+  .pick({name: true, damage: true, options: true})
+  .extend({save: requiredLine});
+
+export const attackSchema = z.union(
+  [rolledToHit, rolledForSave],
+  'must be a rolled attack, or null',
+);
 
 export const xpAwardSchema = record({
   total: tally,

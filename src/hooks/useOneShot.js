@@ -1,8 +1,6 @@
 import {useCallback, useRef} from 'react';
 import {notifyFailure} from 'common/Notice/notify';
-
-// A save is over long before the second half of a double tap lands.
-const DOUBLE_TAP_MS = 400;
+import {DOUBLE_TAP_MS} from 'common/Touchable/isStrayTap';
 
 /** Runs the work of a screen's one-shot control: a double tap counts once, and a failure shows. */
 export const useOneShot = () => {
@@ -18,6 +16,7 @@ export const useOneShot = () => {
     isLocked.current = true;
     try {
       await work();
+      // A save is over long before the second half of a double tap lands.
       setTimeout(unlock, DOUBLE_TAP_MS);
     } catch (error) {
       notifyFailure(error, fallbackMessage);

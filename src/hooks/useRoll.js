@@ -8,7 +8,6 @@ export const useRoll = () => {
   const dispatch = useDispatch();
   const show = ({label, expression, dice, total}) =>
     notify({
-      icon: 'd20',
       title: label,
       caption: dotted(expression, dice.map(({value}) => value).join(', ')),
       figure: total,

@@ -1,4 +1,9 @@
-import {attackDamage, rollAttack, toggleAttackOption} from './attackRoll';
+import {
+  attackDamage,
+  rollAttack,
+  rollSaveAttack,
+  toggleAttackOption,
+} from './attackRoll';
 import {activeCombatant} from './fight';
 import Refusal from './Refusal';
 import {stepUse} from './uses';
@@ -8,9 +13,12 @@ import {dotted} from './wording';
 export const describeDamage = parts =>
   parts.map(({amount, type}) => `${amount} ${type ?? 'damage'}`).join(' + ');
 
-/** "17 to hit · 12 piercing" */
+/** "17 to hit · 12 piercing", or "DC 21 Dex save · 63 fire" */
 export const describeAttack = result =>
-  dotted(`${result.toHit} to hit`, describeDamage(attackDamage(result)));
+  dotted(
+    result.save ? `${result.save} save` : `${result.toHit} to hit`,
+    describeDamage(attackDamage(result)),
+  );
 
 const attackLabel = (attacker, result) =>
   `${attacker.displayName}'s ${result.name}: ${describeAttack(result)}`;
@@ -25,7 +33,9 @@ export const makeAttack = (fight, {id, attack, mode}, {random}) => {
   const next = isLimited
     ? stepUse(fight, {id, name: attack.name, step: -1}).fight
     : fight;
-  const {result, rolls} = rollAttack(attack, mode, random);
+  const {result, rolls} = attack.save
+    ? rollSaveAttack(attack, random)
+    : rollAttack(attack, mode, random);
   return {
     fight: {...next, lastAttack: result},
     label: attackLabel(attacker, result),

@@ -17,6 +17,16 @@ const rollPart = ({dice, flat, type}, isCritical, random) => {
   return {amount: Math.max(0, roll.total), type, roll};
 };
 
+const amountsOf = parts => parts.map(({amount, type}) => ({amount, type}));
+
+const damageRolls = (name, parts) =>
+  parts
+    .filter(({roll}) => roll)
+    .map(({roll, type}) => ({
+      ...roll,
+      label: [name, type, 'damage'].filter(Boolean).join(' '),
+    }));
+
 const halved = damage =>
   damage.map(({amount, type}) => ({amount: Math.floor(amount / 2), type}));
 
@@ -51,25 +61,27 @@ export const rollAttack = (attack, mode, random) => {
       return {amount, type: part.type};
     });
 
-  const damageRolls = certain
-    .filter(({roll}) => roll)
-    .map(({roll, type}) => ({
-      ...roll,
-      label: [name, type, 'damage'].filter(Boolean).join(' '),
-    }));
-
   return {
     result: {
       name,
       mode: toHit.mode,
       natural,
       toHit: toHit.total,
-      damage: certain.map(({amount, type}) => ({amount, type})),
+      damage: amountsOf(certain),
       options: attack.options.flatMap((option, index) =>
         choicesFor(option, rollOption(option), index),
       ),
     },
-    rolls: [{...toHit, label: `${name} to hit`}, ...damageRolls],
+    rolls: [{...toHit, label: `${name} to hit`}, ...damageRolls(name, certain)],
+  };
+};
+
+/** Like rollAttack, for one of saveAttacksOf's. Its result has `save` and no roll to hit. */
+export const rollSaveAttack = ({name, save, damage}, random) => {
+  const parts = damage.map(part => rollPart(part, false, random));
+  return {
+    result: {name, save, damage: amountsOf(parts), options: []},
+    rolls: damageRolls(name, parts),
   };
 };
 

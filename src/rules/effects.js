@@ -91,7 +91,7 @@ export const removeEffect = (
   label: `Effect removed from ${nameOf(fight, ownerId)}`,
 });
 
-/** "Bless and Poisoned ended" for what an action ended, or null. */
+/** What an action ended, as "Bless and Poisoned ended for Mira", or null. */
 export const endedNotice = (before, after) => {
   const stillLive = new Set(after.combatants.flatMap(liveEffects));
   const hasEnded = (effect, ownerId) => {
@@ -101,10 +101,16 @@ export const endedNotice = (before, after) => {
       !liveEffects(owner).some(({name}) => isSameName(name, effect.name))
     );
   };
-  const names = before.combatants.flatMap(owner =>
+  const ended = before.combatants.flatMap(owner =>
     liveEffects(owner)
       .filter(effect => hasEnded(effect, owner.id))
-      .map(({name}) => name),
+      .map(({name}) => ({name, owner: owner.displayName})),
   );
-  return names.length > 0 ? `${listOf([...new Set(names)])} ended` : null;
+  if (ended.length === 0) {
+    return null;
+  }
+  const all = key => listOf([...new Set(ended.map(each => each[key]))]);
+  return before.combatants.length > 1
+    ? `${all('name')} ended for ${all('owner')}`
+    : `${all('name')} ended`;
 };

@@ -111,7 +111,7 @@ test('one notice names everything that ended', () => {
     poison('B', 1),
   );
   expect(endedNotice(before, after(before, nextTurn))).toBe(
-    'Bless and Poisoned ended',
+    'Bless and Poisoned ended for B',
   );
 });
 

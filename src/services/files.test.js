@@ -72,7 +72,7 @@ describe('share', () => {
   });
 
   test('closing the sheet is no failure', async () => {
-    RNShare.open.mockResolvedValueOnce({success: false});
+    RNShare.open.mockResolvedValueOnce({success: false, dismissedAction: true});
 
     await expect(files.share('a.json', '{}')).resolves.toEqual({
       isCancelled: true,

@@ -52,7 +52,7 @@ test("an effect can last until the end of another's turn", async () => {
   await tap('Next turn');
   expect(row('Sable').getByText('Frightened · 1')).toBeOnTheScreen();
   await tap('Next turn');
-  expect(screen.getByText('Frightened ended')).toBeOnTheScreen();
+  expect(screen.getByText('Frightened ended for Sable')).toBeOnTheScreen();
 });
 
 test('a condition chip shows its rules', async () => {

@@ -71,14 +71,27 @@ test('damage that depends on a save waits for the GM', async () => {
 test('a limited attack spends its use', async () => {
   await openTurnOf('Giant Spider');
 
-  await tap('Web +5');
+  await tap('Web +5 · 1/1');
 
-  expect(button('Use Web, 0 left')).toBeDisabled();
+  expect(button('Web +5 · 0/1')).toBeDisabled();
+});
+
+test('a breath is rolled in one tap and halved for a target that saves', async () => {
+  const {random} = await openTurnOf('Young Red Dragon');
+  random.willRoll(6, ...Array(16).fill(3));
+
+  await tap('Fire Breath DC 17 Dex · 1/1');
+  expect(screen.getByText('DC 17 Dex save · 48 fire')).toBeOnTheScreen();
+
+  await tap('Apply to…');
+  await tap('Mira saved', 'checkbox');
+  await tap('Damage');
+  expect(row('Mira').getByText('36 / 60')).toBeOnTheScreen();
 });
 
 test('a spent breath rolls its recharge when the turn comes round', async () => {
   const {random} = await openTurnOf('Young Red Dragon');
-  await tap('Use Fire Breath, 1 left');
+  await tap(/^Fire Breath/);
   random.willRoll(6, 5);
 
   await doubleTap('Next turn');

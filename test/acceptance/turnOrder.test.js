@@ -187,7 +187,7 @@ describe('with A at 18, B at 12 and a Cat at 5, and B active', () => {
 
     await tap('Next turn');
 
-    expect(screen.getByText('Poisoned ended')).toBeOnTheScreen();
+    expect(screen.getByText('Poisoned ended for Cat')).toBeOnTheScreen();
     expect(row('Cat').queryByText(/Poisoned/)).toBeNull();
   });
 

@@ -1,6 +1,10 @@
+const NEARBY = 48;
+const PAUSE_MS = 400;
+
 /** Uses the preview as a person would, and counts their taps and typed values. */
 class Phone {
   inputs = {taps: 0, values: 0};
+  place = {x: 0, y: 0};
 
   constructor(page) {
     this.page = page;
@@ -16,7 +20,19 @@ class Phone {
 
   async tap(name, role) {
     this.inputs.taps++;
-    await this.find(name, role).click();
+    await this.press(this.find(name, role));
+  }
+
+  /** Two presses in one place would be a double tap, so a person's pause comes between. */
+  async press(control) {
+    await control.click({trial: true});
+    const {x, y, width, height} = await control.boundingBox();
+    const place = {x: x + width / 2, y: y + height / 2};
+    if (Math.hypot(place.x - this.place.x, place.y - this.place.y) < NEARBY) {
+      await this.page.waitForTimeout(PAUSE_MS);
+    }
+    this.place = place;
+    await control.click();
   }
 
   /** A field that does not have the focus costs a tap as well. */
@@ -32,7 +48,7 @@ class Phone {
   async typeOnPad(number) {
     this.inputs.values++;
     for (const digit of String(number)) {
-      await this.find(digit).click();
+      await this.press(this.find(digit));
     }
   }
 

@@ -1,5 +1,6 @@
 import {useEffect, useImperativeHandle, useRef} from 'react';
 import {Platform, TextInput} from 'react-native';
+import {forgetLastTap} from 'common/Touchable/isStrayTap';
 import {useTheme} from 'theme/useTheme';
 import {useInputStyles} from './styles';
 
@@ -55,6 +56,7 @@ const Input = ({
       aria-label={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
+      onChange={forgetLastTap}
       {...KINDS[kind]}
       {...props}
       style={[

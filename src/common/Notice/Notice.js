@@ -9,9 +9,9 @@ const Notice = ({icon = 'check', title, caption, figure, style}) => {
   const styles = useStyles();
   return (
     <Inline role="status" style={[styles.notice, style]}>
-      <Icon name={icon} />
+      {figure === undefined && <Icon name={icon} />}
       <Fill>
-        <Label>{title}</Label>
+        <Label numberOfLines={figure === undefined ? 4 : 2}>{title}</Label>
         {caption ? <Caption numberOfLines={2}>{caption}</Caption> : null}
       </Fill>
       {figure !== undefined && <Title tone="accent">{figure}</Title>}

@@ -10,3 +10,6 @@ export const notify = notice => {
 
 export const notifyFailure = (error, fallbackMessage) =>
   notify({icon: 'alert', title: failureMessage(error, fallbackMessage)});
+
+/** For when what a notice says has been taken back. */
+export const clearNotice = () => Toast.hide();

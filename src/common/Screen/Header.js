@@ -11,7 +11,12 @@ const Header = ({title, caption, actions, onBack}) => {
   return (
     <Inline style={[styles.header, onBack && styles.inner]}>
       {onBack && (
-        <IconButton icon="back" label="Back" onPress={() => onBack()} />
+        <IconButton
+          icon="back"
+          label="Back"
+          repeatKey="back"
+          onPress={onBack}
+        />
       )}
       <Fill>
         <Name role="heading" numberOfLines={2}>

@@ -12,8 +12,8 @@ const PendingScreen = ({noun, query, onBack}) => (
       <EmptyState
         icon="trash"
         title={`This ${noun} is gone`}
-        message="It was deleted while this page was open.">
-        <Button title="Go back" onPress={() => onBack()} />
+        message="It was deleted or replaced while this page was open.">
+        <Button title="Go back" onPress={onBack} />
       </EmptyState>
     )}
   </Screen>

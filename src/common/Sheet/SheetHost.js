@@ -3,6 +3,7 @@ import {Pressable, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Fill} from 'common/Layout/Layout';
+import {isStrayTap} from 'common/Touchable/isStrayTap';
 import {space} from 'theme/metrics';
 import {themedStyles} from 'theme/useTheme';
 import {createSheetStack} from './sheetStack';
@@ -44,11 +45,15 @@ const SheetHost = ({children}) => {
               <Pressable
                 aria-hidden
                 tabIndex={-1}
-                onPress={sheet.dismiss}
+                onPress={event =>
+                  isStrayTap(event, 'backdrop') || sheet.dismiss()
+                }
                 style={styles.backdrop}
               />
             }
-            onBackButtonPress={sheet.dismiss}
+            onBackButtonPress={event =>
+              isStrayTap(event, 'backdrop') || sheet.dismiss()
+            }
             onModalHide={sheet.clear}
             style={[styles.modal, {paddingTop: top + space.xl}]}>
             {layers.map(layer => (

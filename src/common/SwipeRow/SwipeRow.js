@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {RectButton, Swipeable} from 'react-native-gesture-handler';
+import {Swipeable} from 'react-native-gesture-handler';
 import Icon from 'common/Icon/Icon';
 import {Tag} from 'common/Text/Text';
 import Touchable from 'common/Touchable/Touchable';
@@ -46,6 +46,13 @@ const SwipeRow = ({id, label, actions, onPress, children}) => {
     </View>
   );
 
+  const handlePress = () => {
+    // Letting go of a swipe is no tap.
+    if (revealedId !== id) {
+      onPress();
+    }
+  };
+
   const handleAccessibilityAction = ({nativeEvent}) =>
     actions.find(({title}) => title === nativeEvent.actionName).onPress();
 
@@ -56,27 +63,28 @@ const SwipeRow = ({id, label, actions, onPress, children}) => {
       renderRightActions={renderTray}
       onSwipeableOpenStartDrag={() => setRevealedId(id)}
       onSwipeableClose={() => setRevealedId(null)}>
-      {/* Unlike a Pressable, a RectButton does not take a swipe for a tap. */}
-      <RectButton
-        accessible
-        accessibilityRole="button"
-        accessibilityLabel={label}
+      <Touchable
+        label={label}
         accessibilityActions={actions.map(({title}) => ({
           name: title,
           label: title,
         }))}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={onPress}
+        onPress={handlePress}
         style={styles.card}>
-        <View style={styles.content}>{children}</View>
-      </RectButton>
+        {children}
+      </Touchable>
     </Swipeable>
   );
 };
 
 const useStyles = themedStyles(colors => ({
-  card: {borderRadius: radius.card, backgroundColor: colors.card},
-  content: {gap: space.xs, padding: space.md},
+  card: {
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   tray: {flexDirection: 'row'},
   action: {
     flex: 1,

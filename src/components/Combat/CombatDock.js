@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import Button from 'common/Button/Button';
 import {Inline} from 'common/Layout/Layout';
+import {clearNotice} from 'common/Notice/notify';
 import Dock from 'common/Screen/Dock';
 import ConcentrationPrompt from 'components/Effects/ConcentrationPrompt';
 import {hasPreviousTurn, nextTurn, previousTurn} from 'rules/turns';
@@ -13,7 +14,10 @@ const TurnButtons = memo(({hasPrevious, hasNext, isMain, onPlay}) => (
       title="Previous turn"
       variant="outline"
       disabled={!hasPrevious}
-      onPress={() => onPlay(previousTurn)}
+      onPress={() => {
+        clearNotice();
+        onPlay(previousTurn);
+      }}
     />
     <Button
       grow
@@ -34,11 +38,12 @@ const CombatDock = ({fight, controls, onEnd}) => {
   return (
     <Dock>
       <ConcentrationPrompt fight={fight} onPlay={controls.tap} />
-      <LastAction encounterId={id} />
       {isWon && <Button title="End combat" icon="flag" onPress={onEnd} />}
       {!isWon && !isInOrder && (
         <InitiativeButton fight={fight} controls={controls} />
       )}
+      {/* Below whatever comes and goes, so that Undo stays under the thumb. */}
+      <LastAction encounterId={id} />
       <TurnButtons
         hasPrevious={hasPreviousTurn(fight)}
         hasNext={combatants.length > 0}

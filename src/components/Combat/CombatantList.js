@@ -1,25 +1,8 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback} from 'react';
 import CardList from 'common/CardList/CardList';
 import Hint from 'common/Hint/Hint';
-import {activeIndex} from 'rules/fight';
 import CombatantRow from './CombatantRow';
-
-// Long enough for the rows that grew or shrank to be measured.
-const SETTLE_MS = 100;
-
-/** Keeps the active row second from the top, with those to come beneath it. */
-const useFollowTurn = active => {
-  const list = useRef(null);
-  useEffect(() => {
-    const index = Math.max(active - 1, 0);
-    const timer = setTimeout(
-      () => list.current.scrollToIndex({index, animated: true}),
-      SETTLE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [active]);
-  return list;
-};
+import {useFollowTurn} from './useFollowTurn';
 
 const CombatantList = ({fight, controls}) => {
   const renderItem = useCallback(
@@ -29,7 +12,7 @@ const CombatantList = ({fight, controls}) => {
 
   return (
     <CardList
-      ref={useFollowTurn(activeIndex(fight))}
+      ref={useFollowTurn(fight)}
       data={fight.combatants.map(({id}) => id)}
       keyExtractor={String}
       ItemSeparatorComponent={null}

@@ -4,18 +4,21 @@ import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button/Button';
 import {Fill, Inline} from 'common/Layout/Layout';
 import {announce} from 'common/Notice/announce';
-import {notifyFailure} from 'common/Notice/notify';
+import {clearNotice, notifyFailure} from 'common/Notice/notify';
 import {Body} from 'common/Text/Text';
 import {undoLastAction} from 'store/actions';
 import {selectLastAction} from 'store/selectors';
 import {TOUCH_SIZE, space} from 'theme/metrics';
 
-const announceUndone = label => announce(`Undone: ${label}`);
+const handleUndone = label => {
+  clearNotice();
+  announce(`Undone: ${label}`);
+};
 
 const UndoButton = memo(({encounterId}) => {
   const dispatch = useDispatch();
   const handleUndo = () =>
-    dispatch(undoLastAction(encounterId)).then(announceUndone, notifyFailure);
+    dispatch(undoLastAction(encounterId)).then(handleUndone, notifyFailure);
   return (
     <Button title="Undo" icon="undo" variant="link" onPress={handleUndo} />
   );

@@ -1,11 +1,11 @@
 import {useMemo, useState} from 'react';
-import Chip from 'common/Chip/Chip';
 import {Inline} from 'common/Layout/Layout';
 import ModeChips from 'components/Dice/ModeChips';
 import {makeAttack} from 'rules/attackActions';
 import {attacksOf} from 'rules/attacks';
+import {saveAttacksOf} from 'rules/saveAttacks';
 import {isLegendary} from 'rules/uses';
-import {signed} from 'rules/wording';
+import AttackChip from './AttackChip';
 import AttackResult from './AttackResult';
 import UseChip from './UseChip';
 
@@ -16,28 +16,40 @@ const MonsterActions = ({
   lastAttack,
   controls,
 }) => {
-  const attacks = useMemo(() => attacksOf(statBlock), [statBlock]);
+  const attacks = useMemo(
+    () => [...attacksOf(statBlock), ...saveAttacksOf(statBlock)],
+    [statBlock],
+  );
   const [mode, setMode] = useState('normal');
   // A caster's many spells are counted in its details instead.
-  const abilities = uses.filter(use => !use.isSpell && !isLegendary(use));
+  const abilities = uses.filter(
+    use =>
+      !use.isSpell &&
+      !isLegendary(use) &&
+      !attacks.some(({name}) => name === use.name),
+  );
+  const toHit = attacks.filter(({save}) => !save);
+
+  const renderAttack = (attack, index) => (
+    <AttackChip
+      key={index}
+      attack={attack}
+      use={uses.find(({name}) => name === attack.name)}
+      onPress={() => controls.tap(makeAttack, {id, attack, mode})}
+    />
+  );
 
   return (
     attacks.length + abilities.length > 0 && (
       <>
         <Inline wrap>
-          {attacks.map((attack, index) => (
-            <Chip
-              key={index}
-              role="button"
-              title={`${attack.name} ${signed(attack.bonus)}`}
-              onPress={() => controls.tap(makeAttack, {id, attack, mode})}
-            />
-          ))}
-          {attacks.length > 0 && (
+          {toHit.map(renderAttack)}
+          {toHit.length > 0 && (
             <Inline>
               <ModeChips isShort mode={mode} onChange={setMode} />
             </Inline>
           )}
+          {attacks.filter(({save}) => save).map(renderAttack)}
           {abilities.map(use => (
             <UseChip key={use.name} id={id} use={use} onPlay={controls.tap} />
           ))}

@@ -5,6 +5,7 @@ import {stepUse} from 'rules/uses';
 const UseChip = ({id, use: {name, left, max}, onPlay, style}) => (
   <Chip
     role="button"
+    repeatKey={name}
     title={`${name} ${left}/${max}`}
     label={`Use ${name}, ${left} left`}
     disabled={left === 0}

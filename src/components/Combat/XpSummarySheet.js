@@ -1,13 +1,13 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
-import {Inline} from 'common/Layout/Layout';
 import {notifyFailure} from 'common/Notice/notify';
 import Sheet from 'common/Sheet/Sheet';
 import {useSheet} from 'common/Sheet/useSheet';
 import {useSheetSubmit} from 'common/Sheet/useSheetSubmit';
-import {Body, Caption} from 'common/Text/Text';
+import {Body} from 'common/Text/Text';
 import EntrySheet from 'components/EntryDetail/EntrySheet';
 import TreasureCard from 'components/Treasure/TreasureCard';
 import {crBandOf} from 'rules/treasure';
@@ -39,11 +39,27 @@ const XpSummarySheet = ({fight, onConfirmed}) => {
       caption={`${countOf(defeated, 'monster')} defeated`}
       error={error}
       footer={
-        <Button
-          grow
-          title={treasure ? 'Confirm and keep treasure' : 'Confirm'}
-          onPress={() => submit(confirm)}
-        />
+        <>
+          <Button
+            grow
+            title="Individual"
+            icon="dice"
+            variant="outline"
+            onPress={() => roll('individual')}
+          />
+          <Button
+            grow
+            title="Hoard"
+            icon="gem"
+            variant="outline"
+            onPress={() => roll('hoard')}
+          />
+          <Button
+            title={treasure ? 'Confirm and keep treasure' : 'Confirm'}
+            onPress={() => submit(confirm)}
+            style={styles.confirm}
+          />
+        </>
       }>
       <Card>
         <XpFigures award={awardXp(combatants)} />
@@ -54,24 +70,9 @@ const XpSummarySheet = ({fight, onConfirmed}) => {
           </Body>
         )}
       </Card>
-      <Card title="Roll treasure" action={<Caption>CR {crBand}</Caption>}>
-        <Inline wrap>
-          <Button
-            grow
-            title="Individual"
-            icon="dice"
-            variant="well"
-            onPress={() => roll('individual')}
-          />
-          <Button
-            grow
-            title="Hoard"
-            icon="gem"
-            variant="well"
-            onPress={() => roll('hoard')}
-          />
-        </Inline>
-      </Card>
+      {!treasure && (
+        <Body tone="muted">Roll CR {crBand} treasure to keep with it?</Body>
+      )}
       {treasure && (
         <TreasureCard
           treasure={treasure}
@@ -81,5 +82,7 @@ const XpSummarySheet = ({fight, onConfirmed}) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({confirm: {width: '100%'}});
 
 export default XpSummarySheet;

@@ -34,7 +34,7 @@ const EntryList = ({search, renderItem, fieldRef}) => {
       <Stack style={styles.controls}>
         <SearchField
           ref={fieldRef}
-          placeholder={search.count && 'Search, or “4 gob” for four'}
+          placeholder={search.count && 'Search, or try “4 gob”'}
           label={`Search ${kind}`}
           value={typed}
           onChangeText={setTyped}

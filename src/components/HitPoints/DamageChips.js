@@ -4,6 +4,10 @@ import {DAMAGE_TYPES} from 'rules/defences';
 import {capitalize} from 'rules/wording';
 import {space} from 'theme/metrics';
 
+const COMMONEST_FIRST = [
+  ...new Set(['fire', 'slashing', 'piercing', 'bludgeoning', ...DAMAGE_TYPES]),
+];
+
 /** A strip of chips: its children, then the optional damage types. */
 const DamageChips = ({draft: {type, setType, isRolled}, children}) => (
   <ScrollView
@@ -13,7 +17,7 @@ const DamageChips = ({draft: {type, setType, isRolled}, children}) => (
     contentContainerStyle={styles.chips}>
     {children}
     {!isRolled &&
-      DAMAGE_TYPES.map(each => (
+      COMMONEST_FIRST.map(each => (
         <Chip
           key={each}
           title={capitalize(each)}

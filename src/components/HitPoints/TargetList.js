@@ -6,10 +6,11 @@ import {space} from 'theme/metrics';
 import DamageChips from './DamageChips';
 import TargetRow from './TargetRow';
 
-// The side that is being aimed at comes first, and the defeated last.
+// The first target, then the rest of that side, then the others, then the defeated.
 const likeliestFirst = (fight, firstId) => {
   const side = firstId ? findCombatant(fight, firstId).kind : 'player';
-  const rank = ({kind, defeated}) => (defeated ? 2 : Number(kind !== side));
+  const rank = ({id, kind, defeated}) =>
+    [id === firstId, !defeated && kind === side, !defeated, true].indexOf(true);
   return [...fight.combatants].sort((a, b) => rank(a) - rank(b));
 };
 
@@ -31,7 +32,11 @@ const TargetList = ({fight, id, attack, draft, onEditAmount}) => (
       data={likeliestFirst(fight, id)}
       ItemSeparatorComponent={null}
       renderItem={({item}) => (
-        <TargetRow combatant={item} draft={draft} attack={attack} />
+        <TargetRow
+          combatant={item}
+          draft={draft}
+          attack={attack?.save ? null : attack}
+        />
       )}
     />
   </>

@@ -19,6 +19,7 @@ const againstArmor = (attack, {ac}) =>
   ac !== null &&
   `${hitsArmor(attack, ac) ? 'Hits' : 'Misses'} AC ${ac}`;
 
+/** With an `attack` that was rolled to hit, it also says whether that hits. */
 const TargetRow = ({combatant, draft, attack}) => {
   const {id, displayName} = combatant;
   const target = draft.targetOf(id);

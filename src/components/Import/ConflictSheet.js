@@ -30,8 +30,8 @@ const ConflictSheet = ({file, count, onChoose}) => {
         </>
       }>
       <Body>
-        Replace puts the file's version in place of yours. Keep both adds it as
-        a copy.
+        Replace puts the file's version in place of yours, even a fight that is
+        under way. Keep both adds it as a copy.
       </Body>
     </Sheet>
   );

@@ -85,9 +85,7 @@ const MonsterPicker = ({navigation, route}) => {
         'Tap a monster to add it'
       }
       onBack={navigation.goBack}
-      dock={
-        <PickerDock encounter={encounter} onDone={() => navigation.goBack()} />
-      }>
+      dock={<PickerDock encounter={encounter} onDone={navigation.goBack} />}>
       <EntryList search={search} renderItem={renderItem} fieldRef={field} />
     </Screen>
   );

@@ -47,9 +47,11 @@ const limitIn = name =>
     .find(Boolean) ?? null;
 
 /** Every feature as `{name, text, limit}`, the use limit taken out of the name. */
-export const featuresOf = monster =>
-  FEATURE_LISTS.flatMap(list => monster[list]).map(({name, text}) => ({
-    name: withoutLimit(name).trim().replace(/\.$/, '') || name,
-    text,
-    limit: limitIn(name),
-  }));
+export const featuresOf = (monster, lists = FEATURE_LISTS) =>
+  lists
+    .flatMap(list => monster[list])
+    .map(({name, text}) => ({
+      name: withoutLimit(name).trim().replace(/\.$/, '') || name,
+      text,
+      limit: limitIn(name),
+    }));
