@@ -42,7 +42,7 @@ const LastAction = ({encounterId}) => {
 };
 
 const styles = StyleSheet.create({
-  line: {minHeight: TOUCH_SIZE, marginVertical: -space.sm},
+  line: {minHeight: TOUCH_SIZE, marginTop: -space.sm, marginBottom: -space.xs},
 });
 
 export default LastAction;
