@@ -6,8 +6,8 @@ import {createTestServices} from './services';
 /** The app without its screens. `write(changes)` sets rows up directly. */
 export const startStore = async (services = createTestServices()) => {
   const database = createDatabase(services.database);
-  const {dispatch, getState} = createStore({...services, database});
-  await dispatch(startApp());
+  const store = createStore({...services, database});
+  await store.dispatch(startApp());
   const write = changes => database.run(db => db.write(changes));
-  return {dispatch, getState, services, write};
+  return {...store, services, write};
 };

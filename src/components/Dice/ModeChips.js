@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import Chip from 'common/Chip/Chip';
 import {capitalize} from 'rules/wording';
+import {space} from 'theme/metrics';
 import {MODE_TITLES} from './diceWording';
 
 /** Advantage and disadvantage, of which at most one is on. */
@@ -12,10 +13,13 @@ const ModeChips = ({mode, isShort = false, onChange}) =>
       label={title}
       isOn={each === mode}
       onPress={() => onChange(each === mode ? 'normal' : each)}
-      style={!isShort && styles.chip}
+      style={isShort ? styles.short : styles.wide}
     />
   ));
 
-const styles = StyleSheet.create({chip: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  short: {paddingHorizontal: space.xs},
+  wide: {flexGrow: 1},
+});
 
 export default ModeChips;

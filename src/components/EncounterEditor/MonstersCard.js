@@ -63,7 +63,9 @@ const MonstersCard = ({encounter}) => {
           }
         />
       ))}
-      {monsters.length === 0 && <Hint>No monsters yet.</Hint>}
+      {isDraft && party.length === 0 && (
+        <Hint>With a party, you can also ask for a suggestion.</Hint>
+      )}
       {isDraft && party.length > 0 && (
         <ListRow
           icon="wand"
