@@ -8,6 +8,7 @@ module.exports = defineConfig({
   testDir: 'test/browser',
   timeout: 180000,
   expect: {timeout: 15000},
+  fullyParallel: true,
   workers: 2,
   reporter: 'list',
   use: {
