@@ -10,6 +10,7 @@ import {
 import {
   chooseFromMenu,
   fillIn,
+  flip,
   openTab,
   renderApp,
   tap,
@@ -33,16 +34,35 @@ const typing = values => () => fillIn(values);
 const pad = number => () => typeOnPad(number);
 const menu = name => () => chooseFromMenu(name);
 
+const take = step => (typeof step === 'function' ? step() : tap(step));
+
+const starFirstName = () => {
+  const [star] = screen.getAllByRole('checkbox', {name: /^Favourite/});
+  return tap(star.props.accessibilityLabel, 'checkbox');
+};
+
+const NEW_SPELL = [
+  tab('Compendium'),
+  radio('Spells'),
+  'New spell',
+  typing({Name: 'Cinder Step', Level: 1}),
+  'Save',
+];
+
 const failedImport = async () => {
   services.files.pick.mockResolvedValue({name: 'backup.json', text: BACKUP});
   services.database.failNextWrite();
   await tap('Import from file');
 };
 
-// Each kind of write: the steps that lead to it, then the button that saves.
+// Each kind of write: the steps that lead to it, then the one that saves.
+// A step is a function, or the name of a button to tap.
 const WRITES = {
   'a new encounter': ['New encounter'],
   'a rename': [DRAFT, 'Rename', typing({Name: 'The ford'}), 'Save'],
+  notes: [DRAFT, 'Add notes', typing({Notes: 'An ambush'}), 'Save'],
+  'an absence': [DRAFT, () => tap('Mira is here', 'checkbox')],
+  'a duplicate': [DRAFT, menu('Duplicate')],
   'a new member': [DRAFT, 'Add member', typing({Name: 'Ondry'}), 'Save'],
   'an edited member': [DRAFT, 'Mira', typing({Level: 4}), 'Save'],
   'a change of party': [DRAFT, /^Change party/, 'Use a one-off party'],
@@ -57,6 +77,8 @@ const WRITES = {
   'the start of a fight': [DRAFT, 'Start combat'],
   'a new party': ['Parties', 'New party', typing({Name: 'Crows'}), 'Save'],
   'a new character': ['Parties', 'Lanterns', 'Add member', 'Save'],
+  'a removed character': ['Parties', 'Lanterns', 'Mira', 'Remove member'],
+  'a deleted party': ['Parties', 'Lanterns', menu('Delete'), 'Delete party'],
   'a level up': ['Parties', 'Lanterns', 'Level up'],
   'the next turn': [FIGHT, 'Next turn'],
   'an initiative': [FIGHT, /^Mira initiative/, pad(3), 'Done'],
@@ -77,13 +99,22 @@ const WRITES = {
     'Hoard',
     'Confirm and keep treasure',
   ],
-  'a custom entry': [
-    tab('Compendium'),
-    radio('Spells'),
-    'New spell',
-    typing({Name: 'Cinder Step', Level: 1}),
-    'Save',
+  'a custom entry': NEW_SPELL,
+  'a deleted entry': [...NEW_SPELL, 'Delete', 'Delete spell'],
+  'a removed source': [
+    ...NEW_SPELL,
+    tab('Settings'),
+    'Your sources',
+    'Remove Homebrew',
+    'Remove source',
   ],
+  'a favourite name': [
+    tab('Tools'),
+    radio('Names'),
+    'Generate 10 names',
+    starFirstName,
+  ],
+  'a switch': [tab('Settings'), () => flip('Roll monster HP', true)],
   'a roll': [tab('Tools'), typing({'Dice expression': '2d6'}), 'Roll'],
   'saved treasure': [
     tab('Tools'),
@@ -113,15 +144,15 @@ const openAt = async steps => {
   await saveDraft(store, {monsters: {goblin: 2}});
   services = await renderApp(store.services);
   for (const step of steps) {
-    await (typeof step === 'function' ? step() : tap(step));
+    await take(step);
   }
   return services.database;
 };
 
-const countStatements = async (steps, saveButton) => {
+const countStatements = async (steps, saveStep) => {
   const database = await openAt(steps);
   database.writes = [];
-  await tap(saveButton);
+  await take(saveStep);
   screen.unmount();
   return database.writes.length;
 };
@@ -130,20 +161,20 @@ test.each(Object.entries(WRITES))(
   '%s can fail at any statement, change nothing, and be tried again',
   async (_, path) => {
     const steps = path.slice(0, -1);
-    const saveButton = path.at(-1);
-    const statements = await countStatements(steps, saveButton);
+    const saveStep = path.at(-1);
+    const statements = await countStatements(steps, saveStep);
     const database = await openAt(steps);
     const before = await database.userRows();
 
     for (let survivors = 0; survivors <= statements; survivors++) {
       database.failNextWrite(survivors);
-      await tap(saveButton);
+      await take(saveStep);
       expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
       expect(await database.userRows()).toEqual(before);
       act(() => Toast.hide());
     }
 
-    await tap(saveButton);
+    await take(saveStep);
     expect(screen.queryByText("Couldn't save")).toBeNull();
     expect(await database.userRows()).not.toEqual(before);
   },
