@@ -19,6 +19,10 @@ export default class TestDatabase {
     this.failAfter = afterStatements;
   }
 
+  stopFailing() {
+    this.failAfter = undefined;
+  }
+
   /** Opening again is a restart: only what reached the file is there. */
   async open() {
     const {Database} = await initSqlJs();
@@ -45,7 +49,7 @@ export default class TestDatabase {
       return this.connection.executeBatch(batch);
     }
     const survivors = statements.slice(0, this.failAfter);
-    this.failAfter = undefined;
+    this.stopFailing();
     return this.connection.executeBatch([...survivors, BROKEN_STATEMENT]);
   }
 

@@ -13,7 +13,7 @@ import {saveAttacksOf} from 'rules/saveAttacks';
 import {hasPreviousTurn, nextTurn, previousTurn} from 'rules/turns';
 import {stepUse} from 'rules/uses';
 
-const NAMES = [
+export const NAMES = [
   'Mira',
   "O'Neil; DROP TABLE",
   'Дракон 🐉',
