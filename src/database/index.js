@@ -7,6 +7,7 @@ import {seed} from './seed';
  * @property {(sql: string, params: any[]) => Promise<object[]>} execute
  * @property {(statements: Array<[string, any[][]]>) => Promise<void>} executeBatch
  *   Runs each statement once per set of parameters, all in one transaction.
+ *   There is at least one statement, and each has at least one set.
  */
 
 /**

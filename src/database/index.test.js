@@ -27,6 +27,18 @@ test('a record comes back as it was put', async () => {
   expect(await db.get('items', 'mine')).toEqual(ITEM);
 });
 
+test('a change with no rows never reaches the driver', async () => {
+  const driver = new TestDatabase();
+  const db = await openOn(driver);
+  const executeBatch = jest.spyOn(driver, 'executeBatch');
+  const nothing = {table: 'items', put: []};
+
+  await db.write([nothing]);
+  await db.write([nothing, {sql: 'DELETE FROM settings'}]);
+
+  expect(executeBatch.mock.calls).toEqual([[[['DELETE FROM settings', [[]]]]]]);
+});
+
 test('a job waits for the one before it, even if that one fails', async () => {
   const database = createDatabase(new TestDatabase());
   const ended = [];

@@ -59,7 +59,11 @@ export const createRecordAccess = connection => {
     for (const change of changes) {
       statements.push(await toStatement(change));
     }
-    await connection.executeBatch(statements);
+    // A driver would run a statement with no rows once, and refuse an empty batch.
+    const batch = statements.filter(([, paramSets]) => paramSets.length > 0);
+    if (batch.length > 0) {
+      await connection.executeBatch(batch);
+    }
   };
 
   return {query, select, get, write};
