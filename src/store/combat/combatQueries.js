@@ -72,19 +72,11 @@ export const fightChanges = (before, after, updatedAt) => {
   ];
 };
 
-export const readNewestLogLine = async (db, encounterId) => {
-  const [line] = await db.select(
-    'fightLog',
-    'WHERE encounterId = ? ORDER BY id DESC LIMIT 1',
-    [encounterId],
-  );
-  return line;
-};
-
-export const readLastAction = async (db, encounterId) => {
-  const line = await readNewestLogLine(db, encounterId);
-  return line ? {label: line.label, canUndo: line.undo !== null} : null;
-};
+/** The last two lines of the log: the one to undo, and the one that is last after that. */
+export const readLogEnd = (db, encounterId) =>
+  db.select('fightLog', 'WHERE encounterId = ? ORDER BY id DESC LIMIT 2', [
+    encounterId,
+  ]);
 
 export const readFightLog = (db, encounterId) =>
   db.query(

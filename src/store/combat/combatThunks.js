@@ -8,19 +8,25 @@ import {
   fightChanges,
   readFight,
   readFightLog,
-  readLastAction,
-  readNewestLogLine,
+  readLogEnd,
   withStatBlocks,
 } from './combatQueries';
 import {selectFight} from './combatSelectors';
 import {fightStored} from './combatSlice';
 
+const stored = (fight, lastLine) =>
+  fightStored({
+    fight,
+    lastAction: lastLine
+      ? {label: lastLine.label, canUndo: lastLine.undo !== null}
+      : null,
+  });
+
 export const loadFight = encounterId =>
   databaseJob(async ({db, dispatch}) => {
     const fight = await readFight(db, encounterId);
-    dispatch(
-      fightStored({fight, lastAction: await readLastAction(db, encounterId)}),
-    );
+    const [line] = await readLogEnd(db, encounterId);
+    dispatch(stored(fight, line));
   });
 
 /**
@@ -48,14 +54,14 @@ export const playFight = (encounterId, action, input) =>
       ],
       outcome.rolls,
     );
-    job.dispatch(fightStored({fight, lastAction: {label, canUndo: true}}));
+    job.dispatch(stored(fight, line));
     return {label, notice};
   });
 
 /** Gives the label of the action that was taken back. */
 export const undoLastAction = encounterId =>
   databaseJob(async ({db, dispatch, getState, now}) => {
-    const line = await readNewestLogLine(db, encounterId);
+    const [line, lineBefore] = await readLogEnd(db, encounterId);
     if (!line?.undo) {
       throw new Refusal('Nothing to undo');
     }
@@ -65,9 +71,7 @@ export const undoLastAction = encounterId =>
       ...fightChanges(before, fight, now()),
       {table: 'fightLog', remove: [line.id]},
     ]);
-    dispatch(
-      fightStored({fight, lastAction: await readLastAction(db, encounterId)}),
-    );
+    dispatch(stored(fight, lineBefore));
     return line.label;
   });
 
