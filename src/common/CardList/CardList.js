@@ -5,6 +5,9 @@ import {space} from 'theme/metrics';
 // A new first row must come into view, not push in above it.
 const FOLLOW_THE_TOP = {disabled: true};
 
+// Every row drawn beyond the edge is one more to redraw on a keystroke or a turn.
+const DRAW_DISTANCE = 150;
+
 const Gap = () => <View style={styles.gap} />;
 
 const idOf = ({id}) => id;
@@ -14,6 +17,7 @@ const CardList = props => (
   <FlashList
     keyExtractor={idOf}
     ItemSeparatorComponent={Gap}
+    drawDistance={DRAW_DISTANCE}
     keyboardShouldPersistTaps="handled"
     onEndReachedThreshold={1}
     maintainVisibleContentPosition={FOLLOW_THE_TOP}

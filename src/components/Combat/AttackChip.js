@@ -1,17 +1,18 @@
+import {memo} from 'react';
 import Chip from 'common/Chip/Chip';
 import {dotted, signed} from 'rules/wording';
 
 /** `use` is its counter, if the attack can be made only so often. */
-const AttackChip = ({attack: {name, save, bonus}, use, onPress}) => (
+const AttackChip = ({attack, use, onAttack}) => (
   <Chip
     role="button"
     title={dotted(
-      `${name} ${save ?? signed(bonus)}`,
+      `${attack.name} ${attack.save ?? signed(attack.bonus)}`,
       use && `${use.left}/${use.max}`,
     )}
     disabled={use?.left === 0}
-    onPress={onPress}
+    onPress={() => onAttack(attack)}
   />
 );
 
-export default AttackChip;
+export default memo(AttackChip);

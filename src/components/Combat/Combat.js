@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {notify} from 'common/Notice/notify';
 import PendingScreen from 'common/Screen/PendingScreen';
 import Screen from 'common/Screen/Screen';
@@ -8,7 +8,7 @@ import {useFightControls} from 'hooks/useFightControls';
 import {useQuery} from 'hooks/useQuery';
 import {ENCOUNTER_EDITOR} from 'navigation/routes';
 import {keepScreenAwake, loadFight, playFight} from 'store/actions';
-import {selectFight} from 'store/selectors';
+import {selectFight, selectFightHeading} from 'store/selectors';
 import CombatantList from './CombatantList';
 import CombatDock from './CombatDock';
 import CombatMenu from './CombatMenu';
@@ -36,46 +36,45 @@ const Combat = ({navigation, route}) => {
     [encounterId],
   );
   const query = useQuery(loadFight, encounterId);
-  const fight = useSelector(source.select);
+  // The list and the dock follow the fight themselves, so a turn redraws no more than it must.
+  const heading = useSelector(
+    state => selectFightHeading(state, encounterId),
+    shallowEqual,
+  );
   const controls = useFightControls(source, showNotice);
   useKeepAwake();
 
-  const openEditor = useCallback(
-    () => navigation.popTo(ENCOUNTER_EDITOR, {encounterId}),
-    [encounterId, navigation],
-  );
-  const handleEnd = useCallback(
-    () => controls.open(XpSummarySheet, {onConfirmed: openEditor}),
-    [controls, openEditor],
-  );
-
-  // Kept between turns, so that the header redraws only with the round.
-  const menu = useMemo(
-    () => (
-      <CombatMenu
-        encounterId={encounterId}
-        controls={controls}
-        onOpenEditor={openEditor}
-        onEnd={handleEnd}
-      />
-    ),
-    [controls, encounterId, handleEnd, openEditor],
-  );
-
-  if (!fight) {
+  if (!heading) {
     return (
       <PendingScreen noun="fight" query={query} onBack={navigation.goBack} />
     );
   }
 
+  const openEditor = () => navigation.popTo(ENCOUNTER_EDITOR, {encounterId});
+  const handleEnd = () =>
+    controls.open(XpSummarySheet, {onConfirmed: openEditor});
+
   return (
     <Screen
-      title={`Round ${fight.round}`}
-      caption={fight.name}
+      title={`Round ${heading.round}`}
+      caption={heading.name}
       onBack={navigation.goBack}
-      actions={menu}
-      dock={<CombatDock fight={fight} controls={controls} onEnd={handleEnd} />}>
-      <CombatantList fight={fight} controls={controls} />
+      actions={
+        <CombatMenu
+          encounterId={encounterId}
+          controls={controls}
+          onOpenEditor={openEditor}
+          onEnd={handleEnd}
+        />
+      }
+      dock={
+        <CombatDock
+          encounterId={encounterId}
+          controls={controls}
+          onEnd={handleEnd}
+        />
+      }>
+      <CombatantList controls={controls} />
     </Screen>
   );
 };

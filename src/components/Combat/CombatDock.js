@@ -1,55 +1,48 @@
-import {memo} from 'react';
+import {shallowEqual, useSelector} from 'react-redux';
 import Button from 'common/Button/Button';
 import {Inline} from 'common/Layout/Layout';
 import {clearNotice} from 'common/Notice/notify';
 import Dock from 'common/Screen/Dock';
 import ConcentrationPrompt from 'components/Effects/ConcentrationPrompt';
-import {hasPreviousTurn, nextTurn, previousTurn} from 'rules/turns';
+import {nextTurn, previousTurn} from 'rules/turns';
+import {selectConcentrationSave, selectFightStage} from 'store/selectors';
 import InitiativeButton from './InitiativeButton';
 import LastAction from './LastAction';
 
-const TurnButtons = memo(({hasPrevious, hasNext, isMain, onPlay}) => (
-  <Inline wrap>
-    <Button
-      title="Previous turn"
-      variant="outline"
-      disabled={!hasPrevious}
-      onPress={() => {
-        clearNotice();
-        onPlay(previousTurn);
-      }}
-    />
-    <Button
-      grow
-      title="Next turn"
-      variant={isMain ? 'primary' : 'outline'}
-      disabled={!hasNext}
-      onPress={() => onPlay(nextTurn)}
-    />
-  </Inline>
-));
-
-const CombatDock = ({fight, controls, onEnd}) => {
-  const {id, combatants} = fight;
-  const isWon = combatants.every(
-    ({kind, defeated}) => kind === 'player' || defeated,
+const CombatDock = ({encounterId, controls, onEnd}) => {
+  const {isWon, isInOrder, hasPrevious, hasNext} = useSelector(
+    selectFightStage,
+    shallowEqual,
   );
-  const isInOrder = combatants.every(({initiative}) => initiative !== null);
+  const save = useSelector(selectConcentrationSave, shallowEqual);
+
+  const handlePrevious = () => {
+    clearNotice();
+    controls.tap(previousTurn);
+  };
+
   return (
     <Dock>
-      <ConcentrationPrompt fight={fight} onPlay={controls.tap} />
+      <ConcentrationPrompt save={save} onPlay={controls.tap} />
       {isWon && <Button title="End combat" icon="flag" onPress={onEnd} />}
-      {!isWon && !isInOrder && (
-        <InitiativeButton fight={fight} controls={controls} />
-      )}
+      {!isWon && !isInOrder && <InitiativeButton controls={controls} />}
       {/* Below whatever comes and goes, so that Undo stays under the thumb. */}
-      <LastAction encounterId={id} />
-      <TurnButtons
-        hasPrevious={hasPreviousTurn(fight)}
-        hasNext={combatants.length > 0}
-        isMain={isInOrder && !isWon}
-        onPlay={controls.tap}
-      />
+      <LastAction encounterId={encounterId} />
+      <Inline wrap>
+        <Button
+          title="Previous turn"
+          variant="outline"
+          disabled={!hasPrevious}
+          onPress={handlePrevious}
+        />
+        <Button
+          grow
+          title="Next turn"
+          variant={isInOrder && !isWon ? 'primary' : 'outline'}
+          disabled={!hasNext}
+          onPress={() => controls.tap(nextTurn)}
+        />
+      </Inline>
     </Dock>
   );
 };

@@ -5,7 +5,7 @@ import Touchable from 'common/Touchable/Touchable';
 import CombatantSheet from './CombatantSheet';
 
 /** Its button fills its parent, so the whole middle of a row opens the details. */
-const CombatantName = ({combatant: {id, displayName, defeated}, controls}) => (
+const CombatantName = ({id, displayName, defeated, controls}) => (
   <>
     <Subheading tone={defeated ? 'muted' : 'ink'}>{displayName}</Subheading>
     <Touchable

@@ -6,14 +6,18 @@ import {isDying} from 'rules/deathSaves';
 import {selectCombatantRow} from 'store/selectors';
 import {TOUCH_SIZE, radius, space} from 'theme/metrics';
 import {themedStyles} from 'theme/useTheme';
-import CombatantButtons from './CombatantButtons';
+import AddEffectButton from './AddEffectButton';
 import CombatantName from './CombatantName';
+import HitPointsButton from './HitPointsButton';
 import InitiativeTile from './InitiativeTile';
 import LegendaryChips from './LegendaryChips';
 import MonsterActions from './MonsterActions';
 import StatusChips from './StatusChips';
 
-/** Reads its own part of the fight, so that it redraws only when that changes. */
+/**
+ * Reads its own part of the fight, so that it redraws only when that changes.
+ * Its parts take only the values that they show, so a wound redraws few of them.
+ */
 const CombatantRow = ({id, controls}) => {
   const styles = useStyles();
   const row = useSelector(state => selectCombatantRow(state, id), shallowEqual);
@@ -21,30 +25,39 @@ const CombatantRow = ({id, controls}) => {
     return null;
   }
   const {combatant, statBlock, isActive, isConcentrating, lastAttack} = row;
-  const shared = {combatant, controls};
-  const isFighting = statBlock && !combatant.defeated;
+  const {displayName, initiative, defeated, uses} = combatant;
+  const shared = {id, displayName, controls};
+  const isFighting = statBlock && !defeated;
 
   return (
     <View
       role="group"
-      aria-label={combatant.displayName}
+      aria-label={displayName}
       style={[styles.card, isActive && styles.active]}>
       <View style={styles.line}>
-        <InitiativeTile {...shared} isActive={isActive} />
+        <InitiativeTile
+          {...shared}
+          initiative={initiative}
+          isActive={isActive}
+        />
         <View style={styles.middle}>
-          <CombatantName {...shared} />
+          <CombatantName {...shared} defeated={defeated} />
           <StatusChips
-            {...shared}
+            combatant={combatant}
+            controls={controls}
             isActive={isActive}
             isConcentrating={isConcentrating}
           />
         </View>
-        <CombatantButtons {...shared} />
+        <AddEffectButton {...shared} />
+        <HitPointsButton combatant={combatant} controls={controls} />
       </View>
       {isFighting && isActive && (
         <MonsterActions
           key={id}
-          {...shared}
+          id={id}
+          uses={uses}
+          controls={controls}
           statBlock={statBlock}
           lastAttack={lastAttack}
         />

@@ -2,11 +2,12 @@ import {useSelector} from 'react-redux';
 import Button from 'common/Button/Button';
 import {useOneShot} from 'hooks/useOneShot';
 import {rollInitiative, unrolled} from 'rules/initiative';
-import {selectSettings} from 'store/selectors';
+import {selectOpenFight, selectSettings} from 'store/selectors';
 import InitiativeSheet from './InitiativeSheet';
 
 /** Rolls for the monsters that lack an initiative, then asks each player who does. */
-const InitiativeButton = ({fight, controls}) => {
+const InitiativeButton = ({controls}) => {
+  const fight = useSelector(selectOpenFight);
   const {groupInitiative} = useSelector(selectSettings);
   const once = useOneShot();
   const hasMonsters = unrolled(fight, 'monster').length > 0;
@@ -17,7 +18,7 @@ const InitiativeButton = ({fight, controls}) => {
       await controls.play(rollInitiative, {byKind: groupInitiative});
     }
     if (players.length > 0) {
-      controls.open(InitiativeSheet, {combatants: players});
+      controls.open(InitiativeSheet, {ids: players.map(({id}) => id)});
     }
   };
 

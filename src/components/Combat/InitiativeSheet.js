@@ -5,20 +5,22 @@ import {useNumberEntry} from 'common/NumberPad/useNumberEntry';
 import Sheet from 'common/Sheet/Sheet';
 import {useSheet} from 'common/Sheet/useSheet';
 import {useSheetSubmit} from 'common/Sheet/useSheetSubmit';
+import {findCombatant, nameOf} from 'rules/fight';
 import {setInitiative} from 'rules/initiative';
 import {MAX_INITIATIVE} from 'rules/limits';
 import {dotted} from 'rules/wording';
 
-/** Takes the initiative of each of `combatants` in turn. */
-const InitiativeSheet = ({play, combatants: [combatant, ...rest]}) => {
+/** Takes the initiative of each of `ids` in turn. */
+const InitiativeSheet = ({fight, play, ids: [id, ...rest]}) => {
+  const combatant = findCombatant(fight, id);
   const sheet = useSheet();
   const {submit, error} = useSheetSubmit();
   const entry = useNumberEntry(MAX_INITIATIVE);
 
   const save = async () => {
-    await play(setInitiative, {id: combatant.id, initiative: entry.value});
+    await play(setInitiative, {id, initiative: entry.value});
     if (rest.length > 0) {
-      sheet.open(<InitiativeSheet play={play} combatants={rest} />);
+      sheet.open(<InitiativeSheet fight={fight} play={play} ids={rest} />);
     }
   };
 
@@ -28,7 +30,7 @@ const InitiativeSheet = ({play, combatants: [combatant, ...rest]}) => {
       caption={dotted(
         'Initiative',
         combatant.initiative !== null && `now ${combatant.initiative}`,
-        rest.length > 0 && `${rest[0].displayName} is next`,
+        rest.length > 0 && `${nameOf(fight, rest[0])} is next`,
       )}
       error={error ?? entry.refusal}
       footer={

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Icon from 'common/Icon/Icon';
 import {Subheading} from 'common/Text/Text';
 import Touchable from 'common/Touchable/Touchable';
@@ -7,15 +8,14 @@ import InitiativeSheet from './InitiativeSheet';
 
 const SLOP = 2;
 
-const InitiativeTile = ({combatant, isActive, controls}) => {
+const InitiativeTile = ({id, displayName, initiative, isActive, controls}) => {
   const styles = useStyles();
-  const {displayName, initiative} = combatant;
   const tone = isActive ? 'onEmber' : 'ink';
   return (
     <Touchable
       label={`${displayName} initiative, ${initiative ?? 'not set'}`}
       hitSlop={SLOP}
-      onPress={() => controls.open(InitiativeSheet, {combatants: [combatant]})}
+      onPress={() => controls.open(InitiativeSheet, {ids: [id]})}
       style={[styles.tile, isActive && styles.active]}>
       {initiative === null ? (
         <Icon name="flag" tone={tone} />
@@ -38,4 +38,4 @@ const useStyles = themedStyles(colors => ({
   active: {backgroundColor: colors.ember},
 }));
 
-export default InitiativeTile;
+export default memo(InitiativeTile);

@@ -1,4 +1,5 @@
-import {useMemo, useState} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {memo, useCallback, useState} from 'react';
 import {Inline} from 'common/Layout/Layout';
 import ModeChips from 'components/Dice/ModeChips';
 import {makeAttack} from 'rules/attackActions';
@@ -9,17 +10,15 @@ import AttackChip from './AttackChip';
 import AttackResult from './AttackResult';
 import UseChip from './UseChip';
 
+// Read from a stat block's text once, however many turns its monsters take.
+const readAttacks = weakMapMemoize(statBlock => [
+  ...attacksOf(statBlock),
+  ...saveAttacksOf(statBlock),
+]);
+
 /** What the active monster can do. One tap rolls an attack to hit and its damage. */
-const MonsterActions = ({
-  combatant: {id, uses},
-  statBlock,
-  lastAttack,
-  controls,
-}) => {
-  const attacks = useMemo(
-    () => [...attacksOf(statBlock), ...saveAttacksOf(statBlock)],
-    [statBlock],
-  );
+const MonsterActions = ({id, uses, statBlock, lastAttack, controls}) => {
+  const attacks = readAttacks(statBlock);
   const [mode, setMode] = useState('normal');
   // A caster's many spells are counted in its details instead.
   const abilities = uses.filter(
@@ -30,12 +29,17 @@ const MonsterActions = ({
   );
   const toHit = attacks.filter(({save}) => !save);
 
+  const handleAttack = useCallback(
+    attack => controls.tap(makeAttack, {id, attack, mode}),
+    [controls, id, mode],
+  );
+
   const renderAttack = (attack, index) => (
     <AttackChip
       key={index}
       attack={attack}
       use={uses.find(({name}) => name === attack.name)}
-      onPress={() => controls.tap(makeAttack, {id, attack, mode})}
+      onAttack={handleAttack}
     />
   );
 
@@ -60,4 +64,4 @@ const MonsterActions = ({
   );
 };
 
-export default MonsterActions;
+export default memo(MonsterActions);

@@ -1,5 +1,4 @@
 import {useEffect, useRef} from 'react';
-import {activeIndex} from 'rules/fight';
 
 // Long enough for the rows that grew or shrank to be measured.
 const SETTLE_MS = 100;
@@ -13,10 +12,9 @@ const fitsUnderPrevious = (list, index) => {
 };
 
 /** Gives the list's ref. The active row is kept second from the top, or first if it needs the room. */
-export const useFollowTurn = fight => {
+export const useFollowTurn = ({activeIndex: active, lastAttack}) => {
   const ref = useRef(null);
-  const active = activeIndex(fight);
-  const hasAttack = fight.lastAttack !== null;
+  const hasAttack = lastAttack !== null;
 
   useEffect(() => {
     const timer = setTimeout(() => {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Chip from 'common/Chip/Chip';
 import {capitalize} from 'rules/wording';
@@ -22,4 +23,4 @@ const styles = StyleSheet.create({
   wide: {flexGrow: 1},
 });
 
-export default ModeChips;
+export default memo(ModeChips);

@@ -2,15 +2,10 @@ import Button from 'common/Button/Button';
 import {Fill, Inline} from 'common/Layout/Layout';
 import {Caption, Label} from 'common/Text/Text';
 import {useOneShot} from 'hooks/useOneShot';
-import {
-  keepConcentration,
-  loseConcentration,
-  pendingConcentrationSave,
-} from 'rules/concentration';
+import {keepConcentration, loseConcentration} from 'rules/concentration';
 
 /** Shows only while someone owes a concentration save. */
-const ConcentrationPrompt = ({fight, onPlay}) => {
-  const save = pendingConcentrationSave(fight);
+const ConcentrationPrompt = ({save, onPlay}) => {
   const once = useOneShot();
   const answer = action => once(() => onPlay(action, save));
   return (

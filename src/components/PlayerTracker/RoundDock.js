@@ -5,6 +5,7 @@ import {Fill, Inline} from 'common/Layout/Layout';
 import Dock from 'common/Screen/Dock';
 import {Caption, Title} from 'common/Text/Text';
 import ConcentrationPrompt from 'components/Effects/ConcentrationPrompt';
+import {pendingConcentrationSave} from 'rules/concentration';
 import {resetRounds} from 'rules/tracker';
 import {hasPreviousTurn, nextTurn, previousTurn} from 'rules/turns';
 
@@ -12,7 +13,10 @@ const RoundDock = ({fight, onPlay}) => {
   const isFirstRound = !hasPreviousTurn(fight);
   return (
     <Dock>
-      <ConcentrationPrompt fight={fight} onPlay={onPlay} />
+      <ConcentrationPrompt
+        save={pendingConcentrationSave(fight)}
+        onPlay={onPlay}
+      />
       <Inline wrap>
         <Button
           title="Reset"
