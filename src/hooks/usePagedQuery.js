@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useQuery} from './useQuery';
 
-const FIRST_PAGE = 30;
+const FIRST_PAGE = 20;
 
 /**
  * `useQuery` for a `{count, rows}` list. The first page comes at once whatever

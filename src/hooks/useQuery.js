@@ -15,10 +15,14 @@ const loaded = (last, fresh) => {
  * Dispatches `load(input)` when the screen comes into view and when the input
  * changes. The last `data` stays until new data comes, and a reply to an
  * outdated request is dropped. `status` is 'loading', 'loaded' or 'failed'.
+ * `firstData` is for a screen that was handed its data as it opened.
  */
-export const useQuery = (load, input = null) => {
+export const useQuery = (load, input = null, firstData) => {
   const dispatch = useDispatch();
-  const [result, setResult] = useState({status: 'loading'});
+  const [result, setResult] = useState({
+    status: firstData ? 'loaded' : 'loading',
+    data: firstData,
+  });
   const latest = useRef(0);
   // Compared as text, so that callers can pass an object literal.
   const inputText = JSON.stringify(input);

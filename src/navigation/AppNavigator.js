@@ -13,7 +13,14 @@ import TabStack from './TabStack';
 
 const Tabs = createBottomTabNavigator();
 
-const renderTabBar = props => <TabBar {...props} />;
+// Given no more than it shows, the bar doesn't redraw as pages come and go.
+const renderTabBar = ({state, navigation, insets}) => (
+  <TabBar
+    activeIndex={state.index}
+    navigation={navigation}
+    bottomInset={insets.bottom}
+  />
+);
 
 const lastTabOf = state =>
   TABS.find(({name}) => name === selectPreferences(state).lastTab) ?? TABS[0];

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Platform, View} from 'react-native';
 import {useIsKeyboardOpen} from 'common/AppFrame/useIsKeyboardOpen';
 import Icon from 'common/Icon/Icon';
@@ -10,29 +11,30 @@ import {TABS} from './tabs';
 // iOS has no trait for a tab, and would read one as plain text.
 const TAB_ROLE = Platform.select({ios: 'button', default: 'tab'});
 
-const TabBar = ({state, navigation, insets}) => {
+const TabBar = ({activeIndex, navigation, bottomInset}) => {
   const styles = useStyles();
   if (useIsKeyboardOpen()) {
     return null;
   }
 
-  const handlePress = (route, isActive) => {
+  const handlePress = index => {
+    const route = navigation.getState().routes[index];
     // On the active tab, this event returns its stack to the first screen.
     navigation.emit({
       type: 'tabPress',
       target: route.key,
       canPreventDefault: true,
     });
-    if (!isActive) {
+    if (index !== activeIndex) {
       navigation.navigate(route.name);
     }
   };
 
   return (
-    <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View style={[styles.bar, {paddingBottom: bottomInset}]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({name, title, icon}, index) => {
-          const isActive = index === state.index;
+          const isActive = index === activeIndex;
           const tone = isActive ? 'onEmber' : 'tabIdle';
           return (
             <Touchable
@@ -40,7 +42,7 @@ const TabBar = ({state, navigation, insets}) => {
               role={TAB_ROLE}
               label={title}
               aria-selected={isActive}
-              onPress={() => handlePress(state.routes[index], isActive)}
+              onPress={() => handlePress(index)}
               style={[styles.tab, isActive && styles.active]}>
               <Icon name={icon} size={22} tone={tone} />
               <Caption
@@ -81,4 +83,4 @@ const useStyles = themedStyles(colors => ({
   title: {fontSize: 10},
 }));
 
-export default TabBar;
+export default memo(TabBar);

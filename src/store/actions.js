@@ -8,6 +8,7 @@ export * from './encounters/encounterFightThunks';
 export * from './encounters/encounterMonsterThunks';
 export * from './encounters/encounterPartyThunks';
 export * from './encounters/encountersThunks';
+export * from './encounters/suggestionThunks';
 export * from './names/namesThunks';
 export * from './parties/partiesThunks';
 export * from './preferences/preferencesThunks';

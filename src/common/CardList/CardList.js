@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {space} from 'theme/metrics';
 
 // A new first row must come into view, not push in above it.
@@ -8,15 +8,12 @@ const FOLLOW_THE_TOP = {disabled: true};
 // Every row drawn beyond the edge is one more to redraw on a keystroke or a turn.
 const DRAW_DISTANCE = 150;
 
-const Gap = () => <View style={styles.gap} />;
-
 const idOf = ({id}) => id;
 
-/** A long list of cards, of which only those in view are drawn. */
+/** A long list of cards, of which only those in view are drawn. Each brings its own margin. */
 const CardList = props => (
   <FlashList
     keyExtractor={idOf}
-    ItemSeparatorComponent={Gap}
     drawDistance={DRAW_DISTANCE}
     keyboardShouldPersistTaps="handled"
     onEndReachedThreshold={1}
@@ -28,7 +25,6 @@ const CardList = props => (
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: space.lg, paddingBottom: space.lg},
-  gap: {height: space.sm},
 });
 
 export default CardList;

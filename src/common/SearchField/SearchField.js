@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Icon from 'common/Icon/Icon';
 import IconButton from 'common/IconButton/IconButton';
@@ -42,4 +43,4 @@ const styles = StyleSheet.create({
   clear: {position: 'absolute', right: 0},
 });
 
-export default SearchField;
+export default memo(SearchField);

@@ -1,4 +1,4 @@
-import {useContext} from 'react';
+import {useCallback, useContext} from 'react';
 import {useAttempt} from 'common/Attempt/useAttempt';
 import {SheetLayerContext, useSheet} from './useSheet';
 
@@ -11,13 +11,16 @@ export const useSheetSubmit = () => {
   const layer = useContext(SheetLayerContext);
   const {attempt, error} = useAttempt();
 
-  const submit = async work => {
-    // A sheet can still be pressed while it slides away.
-    const isSaved = sheet.isShowing(layer) && (await attempt(work));
-    if (isSaved && sheet.isShowing(layer)) {
-      sheet.close();
-    }
-  };
+  const submit = useCallback(
+    async work => {
+      // A sheet can still be pressed while it slides away.
+      const isSaved = sheet.isShowing(layer) && (await attempt(work));
+      if (isSaved && sheet.isShowing(layer)) {
+        sheet.close();
+      }
+    },
+    [attempt, layer, sheet],
+  );
 
   return {submit, error};
 };

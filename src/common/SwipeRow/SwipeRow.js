@@ -59,6 +59,7 @@ const SwipeRow = ({id, label, actions, onPress, children}) => {
   return (
     <Swipeable
       ref={swipeable}
+      containerStyle={styles.row}
       overshootRight={false}
       renderRightActions={renderTray}
       onSwipeableOpenStartDrag={() => setRevealedId(id)}
@@ -79,6 +80,7 @@ const SwipeRow = ({id, label, actions, onPress, children}) => {
 };
 
 const useStyles = themedStyles(colors => ({
+  row: {marginBottom: space.sm},
   card: {
     gap: space.xs,
     padding: space.md,

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button/Button';
 import Sheet from 'common/Sheet/Sheet';
@@ -18,10 +19,14 @@ const AddCombatantSheet = ({play}) => {
   const {rollHitPoints} = useSelector(selectSettings);
   const search = useEntrySearch('monsters', {readsCount: true});
 
-  const add = async ({id}) => {
-    const monster = await dispatch(loadEntry({kind: 'monsters', id}));
-    await play(addMonsters, {monster, count: search.count, rollHitPoints});
-  };
+  const handleAdd = useCallback(
+    id =>
+      submit(async () => {
+        const monster = await dispatch(loadEntry({kind: 'monsters', id}));
+        await play(addMonsters, {monster, count: search.count, rollHitPoints});
+      }),
+    [dispatch, play, rollHitPoints, search.count, submit],
+  );
 
   const handleQuick = () =>
     sheet.push(
@@ -33,13 +38,16 @@ const AddCombatantSheet = ({play}) => {
       />,
     );
 
-  const renderItem = ({item}) => (
-    <EntryRow
-      kind="monsters"
-      entry={item}
-      label={`Add ${item.name}`}
-      onPress={() => submit(() => add(item))}
-    />
+  const renderItem = useCallback(
+    ({item}) => (
+      <EntryRow
+        kind="monsters"
+        entry={item}
+        label={`Add ${item.name}`}
+        onPress={handleAdd}
+      />
+    ),
+    [handleAdd],
   );
 
   return (

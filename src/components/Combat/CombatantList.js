@@ -24,7 +24,6 @@ const CombatantList = ({controls}) => {
       ref={useFollowTurn(order)}
       data={order.ids}
       keyExtractor={String}
-      ItemSeparatorComponent={null}
       renderItem={renderItem}
       ListEmptyComponent={
         <Hint>Nobody is left. Add a combatant, or undo.</Hint>

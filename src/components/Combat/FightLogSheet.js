@@ -17,7 +17,7 @@ const FightLogSheet = ({encounterId}) => {
           Round {item.round}
         </Subheading>
       )}
-      <Body>{item.label}</Body>
+      <Body style={styles.line}>{item.label}</Body>
     </>
   );
 
@@ -36,6 +36,9 @@ const FightLogSheet = ({encounterId}) => {
   );
 };
 
-const styles = StyleSheet.create({round: {paddingVertical: space.xs}});
+const styles = StyleSheet.create({
+  round: {paddingVertical: space.xs},
+  line: {marginBottom: space.sm},
+});
 
 export default FightLogSheet;

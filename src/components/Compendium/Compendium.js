@@ -1,9 +1,10 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {toOptions} from 'common/Choices/toOptions';
 import IconButton from 'common/IconButton/IconButton';
 import Screen from 'common/Screen/Screen';
 import Segments from 'common/Screen/Segments';
-import {ENTRY_DETAIL, ENTRY_FORM} from 'navigation/routes';
+import {useOpenEntry} from 'hooks/useOpenEntry';
+import {ENTRY_FORM} from 'navigation/routes';
 import {ENTRY_KINDS} from 'rules/entries';
 import {countOf} from 'rules/wording';
 import EntryList from './EntryList';
@@ -24,27 +25,29 @@ const Compendium = ({navigation}) => {
   const search = searches[kind];
   const {noun} = KINDS[kind];
 
-  const handleOpen = useCallback(
-    ({id}) => navigation.navigate(ENTRY_DETAIL, {kind, id}),
-    [kind, navigation],
-  );
+  const openEntry = useOpenEntry(kind);
   const renderItem = useCallback(
-    ({item}) => <EntryRow kind={kind} entry={item} onPress={handleOpen} />,
-    [handleOpen, kind],
+    ({item}) => <EntryRow kind={kind} entry={item} onPress={openEntry} />,
+    [kind, openEntry],
+  );
+  // Kept between keystrokes, so that the header redraws only with the count.
+  const newButton = useMemo(
+    () => (
+      <IconButton
+        icon="add"
+        variant="primary"
+        label={`New ${noun}`}
+        onPress={() => navigation.navigate(ENTRY_FORM, {kind})}
+      />
+    ),
+    [kind, navigation, noun],
   );
 
   return (
     <Screen
       title="Compendium"
       caption={search.query.data ? countOf(search.query.data.count, noun) : ' '}
-      actions={
-        <IconButton
-          icon="add"
-          variant="primary"
-          label={`New ${noun}`}
-          onPress={() => navigation.navigate(ENTRY_FORM, {kind})}
-        />
-      }>
+      actions={newButton}>
       <Segments
         label="Kind of entry"
         options={SEGMENTS}

@@ -3,23 +3,21 @@ import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import Hint from 'common/Hint/Hint';
 import ListRow from 'common/ListRow/ListRow';
-import {useSheet} from 'common/Sheet/useSheet';
 import Stepper from 'common/Stepper/Stepper';
 import {Subheading} from 'common/Text/Text';
 import {worthOf} from 'components/EncounterList/encounterWording';
+import {useOpenEntry} from 'hooks/useOpenEntry';
 import {useSave} from 'hooks/useSave';
-import {ENTRY_DETAIL, MONSTER_PICKER} from 'navigation/routes';
+import {MONSTER_PICKER} from 'navigation/routes';
 import {MAX_MONSTER_COUNT} from 'rules/limits';
 import {stepMonsterCount} from 'store/actions';
-import SuggestSheet from './SuggestSheet';
-import {useStartCombat} from './useStartCombat';
+import SuggestRow from './SuggestRow';
 
 const MonstersCard = ({encounter}) => {
   const {id, status, party, monsters} = encounter;
   const navigation = useNavigation();
   const save = useSave();
-  const sheet = useSheet();
-  const startCombat = useStartCombat(id);
+  const openMonster = useOpenEntry('monsters');
   const isDraft = status === 'draft';
 
   const renderCount = ({monsterId, name, count}) =>
@@ -55,29 +53,13 @@ const MonstersCard = ({encounter}) => {
           title={entry.name}
           caption={worthOf(entry)}
           controls={renderCount(entry)}
-          onPress={() =>
-            navigation.navigate(ENTRY_DETAIL, {
-              kind: 'monsters',
-              id: entry.monsterId,
-            })
-          }
+          onPress={() => openMonster(entry.monsterId)}
         />
       ))}
       {isDraft && party.length === 0 && (
         <Hint>With a party, you can also ask for a suggestion.</Hint>
       )}
-      {isDraft && party.length > 0 && (
-        <ListRow
-          icon="wand"
-          tone="accent"
-          title="Suggest an encounter"
-          onPress={() =>
-            sheet.open(
-              <SuggestSheet encounter={encounter} onStart={startCombat} />,
-            )
-          }
-        />
-      )}
+      {isDraft && party.length > 0 && <SuggestRow encounter={encounter} />}
     </Card>
   );
 };

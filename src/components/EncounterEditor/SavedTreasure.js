@@ -3,7 +3,7 @@ import Button from 'common/Button/Button';
 import ConfirmDialog from 'common/ConfirmDialog/ConfirmDialog';
 import {useSheet} from 'common/Sheet/useSheet';
 import TreasureCard from 'components/Treasure/TreasureCard';
-import {useOpenItem} from 'components/Treasure/useOpenItem';
+import {useOpenEntry} from 'hooks/useOpenEntry';
 import {removeTreasure} from 'store/actions';
 
 const SavedTreasure = ({treasure}) => {
@@ -28,7 +28,7 @@ const SavedTreasure = ({treasure}) => {
     <TreasureCard
       treasure={treasure}
       action={<Button title="Remove" variant="link" onPress={handleRemove} />}
-      onOpenItem={useOpenItem()}
+      onOpenItem={useOpenEntry('items')}
     />
   );
 };

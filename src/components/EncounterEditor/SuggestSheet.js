@@ -1,33 +1,39 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
+import {LOAD_FAILED} from 'common/Attempt/failureMessage';
 import Button from 'common/Button/Button';
 import Choices from 'common/Choices/Choices';
 import {toOptions} from 'common/Choices/toOptions';
 import Hint from 'common/Hint/Hint';
 import ListRow from 'common/ListRow/ListRow';
+import {notifyFailure} from 'common/Notice/notify';
 import Sheet from 'common/Sheet/Sheet';
 import {useSheetSubmit} from 'common/Sheet/useSheetSubmit';
 import FilterBar from 'components/Compendium/FilterBar';
 import {MONSTER_TYPE, SOURCE} from 'components/Compendium/filters';
 import {groupTitle, worthOf} from 'components/EncounterList/encounterWording';
 import {useRating} from 'hooks/useRating';
-import {replaceMonsters} from 'store/actions';
+import {replaceMonsters, suggestAgain} from 'store/actions';
 import DifficultySummary from './DifficultySummary';
-import {useSuggestion} from './useSuggestion';
 
 const FILTERS = [MONSTER_TYPE, SOURCE];
 
-const SuggestSheet = ({encounter: {id, party, monsters}, onStart}) => {
+const SuggestSheet = ({encounter: {id, party, monsters}, first, onStart}) => {
   const dispatch = useDispatch();
   const {submit, error} = useSheetSubmit();
-  const {label, labels, filters, setFilters, group, loadError, askFor} =
-    useSuggestion(party);
+  const [suggestion, setSuggestion] = useState(first);
+  const {label, labels, filters, group} = suggestion;
   const entries = (group ?? []).map(({monster, count}) => ({
     ...monster,
     count,
   }));
   const rating = useRating({party, monsters: entries});
 
+  const askFor = wish =>
+    dispatch(suggestAgain(suggestion, wish)).then(setSuggestion, failure =>
+      notifyFailure(failure, LOAD_FAILED),
+    );
   const keep = () => dispatch(replaceMonsters(id, group));
 
   return (
@@ -38,7 +44,7 @@ const SuggestSheet = ({encounter: {id, party, monsters}, onStart}) => {
           ? 'It will replace the monsters that you have'
           : `For a party of ${party.length}`
       }
-      error={error ?? loadError}
+      error={error}
       footer={
         <>
           <Button
@@ -59,13 +65,13 @@ const SuggestSheet = ({encounter: {id, party, monsters}, onStart}) => {
         label="Difficulty"
         options={toOptions(labels)}
         value={label}
-        onChange={askFor}
+        onChange={chosen => askFor({label: chosen})}
       />
       <FilterBar
         kind="monsters"
         filters={FILTERS}
         chosen={filters}
-        onChange={setFilters}
+        onChange={chosen => askFor({filters: chosen})}
       />
       <View style={styles.result}>
         {entries.map(entry => (
@@ -85,7 +91,7 @@ const SuggestSheet = ({encounter: {id, party, monsters}, onStart}) => {
         icon="dice"
         variant="well"
         disabled={!group}
-        onPress={() => askFor(label)}
+        onPress={() => askFor({})}
       />
     </Sheet>
   );

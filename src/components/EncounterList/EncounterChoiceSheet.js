@@ -36,7 +36,6 @@ const EncounterChoiceSheet = ({
       <CardList
         data={data}
         renderItem={renderItem}
-        ItemSeparatorComponent={null}
         ListEmptyComponent={
           data && (
             <Hint>

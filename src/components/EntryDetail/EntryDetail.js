@@ -7,9 +7,10 @@ import PendingScreen from 'common/Screen/PendingScreen';
 import Screen from 'common/Screen/Screen';
 import {useSheet} from 'common/Sheet/useSheet';
 import {KINDS} from 'components/Compendium/kinds';
+import {useOpenEntry} from 'hooks/useOpenEntry';
 import {useQuery} from 'hooks/useQuery';
 import {useShareItem} from 'hooks/useShareItem';
-import {ENTRY_DETAIL, ENTRY_FORM} from 'navigation/routes';
+import {ENTRY_FORM} from 'navigation/routes';
 import {copyTitle} from 'rules/copyTitle';
 import {DEFAULT_SOURCE} from 'rules/entries';
 import {loadEntry} from 'store/actions';
@@ -27,7 +28,8 @@ const EntryDetail = ({navigation, route}) => {
   const {kind, id} = route.params;
   const {noun, headline} = KINDS[kind];
   const sheet = useSheet();
-  const query = useQuery(loadEntry, {kind, id});
+  const query = useQuery(loadEntry, {kind, id}, route.params.entry);
+  const openSpell = useOpenEntry('spells');
   const shareItem = useShareItem(kind, id);
   const askToDelete = useDeleteEntry(kind, navigation.goBack);
   const entry = query.data;
@@ -41,8 +43,6 @@ const EntryDetail = ({navigation, route}) => {
   const handleEdit = () => navigation.navigate(ENTRY_FORM, {kind, entry});
   const handleDuplicate = () =>
     navigation.navigate(ENTRY_FORM, {kind, entry: copyOf(entry)});
-  const handleOpenSpell = spellId =>
-    navigation.push(ENTRY_DETAIL, {kind: 'spells', id: spellId});
 
   const menu = [
     {title: 'Duplicate to edit', icon: 'copy', onPress: handleDuplicate},
@@ -88,7 +88,7 @@ const EntryDetail = ({navigation, route}) => {
       actions={<MenuButton title={entry.name} items={menu} />}
       dock={dock}>
       <Page>
-        <EntryBody kind={kind} entry={entry} onOpenSpell={handleOpenSpell} />
+        <EntryBody kind={kind} entry={entry} onOpenSpell={openSpell} />
       </Page>
     </Screen>
   );

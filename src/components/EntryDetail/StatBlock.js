@@ -1,12 +1,8 @@
-import Card from 'common/Card/Card';
-import {Caption} from 'common/Text/Text';
+import BelowTheFold from 'common/Screen/BelowTheFold';
 import {parseDice} from 'rules/dice';
-import {FEATURE_LISTS} from 'rules/entries';
 import {readBonuses} from 'rules/rulesText';
 import Facts from './Facts';
-import Feature from './Feature';
-import {FEATURE_TITLES} from './featureTitles';
-import RulesText from './RulesText';
+import FeatureCards from './FeatureCards';
 import Spans from './Spans';
 import Vitals from './Vitals';
 
@@ -37,30 +33,9 @@ const StatBlock = ({entry: monster, onOpenSpell}) => (
   <>
     <Vitals monster={monster} />
     <Facts facts={factsOf(monster)} />
-    {FEATURE_LISTS.filter(list => monster[list].length > 0).map(list => (
-      <Card
-        key={list}
-        title={`${FEATURE_TITLES[list]}s`}
-        action={
-          list === 'legendary' && (
-            <Caption>{monster.legendaryCount} a round</Caption>
-          )
-        }>
-        {monster[list].map((feature, index) => (
-          <Feature
-            key={index}
-            monster={monster}
-            feature={feature}
-            onOpenSpell={onOpenSpell}
-          />
-        ))}
-      </Card>
-    ))}
-    {monster.description !== '' && (
-      <Card title="Description">
-        <RulesText text={monster.description} rollLabel={monster.name} />
-      </Card>
-    )}
+    <BelowTheFold>
+      <FeatureCards monster={monster} onOpenSpell={onOpenSpell} />
+    </BelowTheFold>
   </>
 );
 

@@ -30,7 +30,6 @@ const TargetList = ({fight, id, attack, draft, onEditAmount}) => (
     </View>
     <CardList
       data={likeliestFirst(fight, id)}
-      ItemSeparatorComponent={null}
       renderItem={({item}) => (
         <TargetRow
           combatant={item}

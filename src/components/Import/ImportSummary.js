@@ -1,9 +1,11 @@
+import {StyleSheet} from 'react-native';
 import Button from 'common/Button/Button';
 import CardList from 'common/CardList/CardList';
 import Sheet from 'common/Sheet/Sheet';
 import {useSheet} from 'common/Sheet/useSheet';
 import {Body} from 'common/Text/Text';
 import {formatNumber} from 'rules/wording';
+import {space} from 'theme/metrics';
 import {describeCounts} from './describeCounts';
 
 const ImportSummary = ({summary: {imported, skipped, counts}}) => {
@@ -22,11 +24,13 @@ const ImportSummary = ({summary: {imported, skipped, counts}}) => {
         <CardList
           data={skipped}
           keyExtractor={(_, index) => String(index)}
-          renderItem={({item}) => <Body>{item}</Body>}
+          renderItem={({item}) => <Body style={styles.line}>{item}</Body>}
         />
       )}
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({line: {marginBottom: space.sm}});
 
 export default ImportSummary;

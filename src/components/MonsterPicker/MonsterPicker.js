@@ -1,18 +1,15 @@
-import {useRef} from 'react';
-import IconButton from 'common/IconButton/IconButton';
+import {useCallback, useRef} from 'react';
 import PendingScreen from 'common/Screen/PendingScreen';
 import Screen from 'common/Screen/Screen';
-import Stepper from 'common/Stepper/Stepper';
 import EntryList from 'components/Compendium/EntryList';
-import EntryRow from 'components/Compendium/EntryRow';
 import {useEntrySearch} from 'components/Compendium/useEntrySearch';
 import {groupTitle} from 'components/EncounterList/encounterWording';
 import {useEncounter} from 'hooks/useEncounter';
+import {useOpenEntry} from 'hooks/useOpenEntry';
 import {useSave} from 'hooks/useSave';
-import {ENTRY_DETAIL} from 'navigation/routes';
-import {MAX_MONSTER_COUNT} from 'rules/limits';
 import {stepMonsterCount} from 'store/actions';
 import PickerDock from './PickerDock';
+import PickerRow from './PickerRow';
 
 const MonsterPicker = ({navigation, route}) => {
   const {encounterId} = route.params;
@@ -20,7 +17,41 @@ const MonsterPicker = ({navigation, route}) => {
   const field = useRef(null);
   const search = useEntrySearch('monsters', {readsCount: true});
   const query = useEncounter(encounterId);
+  const openMonster = useOpenEntry('monsters');
   const encounter = query.data;
+  const {count, setTyped} = search;
+
+  const step = useCallback(
+    (id, by) => save(stepMonsterCount(encounterId, id, by)),
+    [encounterId, save],
+  );
+
+  const handleAdd = useCallback(
+    async id => {
+      const isSaved = await step(id, count);
+      // A typed count is for one tap. Without one, each tap adds another.
+      if (isSaved && count > 1) {
+        setTyped('');
+        field.current?.focus();
+      }
+    },
+    [count, setTyped, step],
+  );
+
+  const renderItem = useCallback(
+    ({item}) => (
+      <PickerRow
+        monster={item}
+        count={
+          encounter.monsters.find(({monsterId}) => monsterId === item.id)?.count
+        }
+        onAdd={handleAdd}
+        onStep={step}
+        onOpen={openMonster}
+      />
+    ),
+    [encounter, handleAdd, openMonster, step],
+  );
 
   if (!encounter) {
     return (
@@ -31,51 +62,6 @@ const MonsterPicker = ({navigation, route}) => {
       />
     );
   }
-
-  const step = (monster, by) =>
-    save(stepMonsterCount(encounterId, monster.id, by));
-
-  const handleAdd = async monster => {
-    const isSaved = await step(monster, search.count);
-    // A typed count is for one tap. Without one, each tap adds another.
-    if (isSaved && search.count > 1) {
-      search.setTyped('');
-      field.current?.focus();
-    }
-  };
-
-  const controlsFor = monster => {
-    const entry = encounter.monsters.find(
-      ({monsterId}) => monsterId === monster.id,
-    );
-    return entry ? (
-      <Stepper
-        name={monster.name}
-        value={entry.count}
-        max={MAX_MONSTER_COUNT}
-        onStep={by => step(monster, by)}
-      />
-    ) : (
-      <IconButton
-        icon="book"
-        tone="muted"
-        label={`About ${monster.name}`}
-        onPress={() =>
-          navigation.navigate(ENTRY_DETAIL, {kind: 'monsters', id: monster.id})
-        }
-      />
-    );
-  };
-
-  const renderItem = ({item}) => (
-    <EntryRow
-      kind="monsters"
-      entry={item}
-      label={`Add ${item.name}`}
-      controls={controlsFor(item)}
-      onPress={handleAdd}
-    />
-  );
 
   return (
     <Screen

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useIsKeyboardOpen} from 'common/AppFrame/useIsKeyboardOpen';
 import Badge from 'common/Badge/Badge';
 import Button from 'common/Button/Button';
@@ -23,4 +24,4 @@ const PickerDock = ({encounter, onDone}) => {
   );
 };
 
-export default PickerDock;
+export default memo(PickerDock);

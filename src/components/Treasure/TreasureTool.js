@@ -10,10 +10,10 @@ import Dock from 'common/Screen/Dock';
 import Page from 'common/Screen/Page';
 import {useSheet} from 'common/Sheet/useSheet';
 import EncounterChoiceSheet from 'components/EncounterList/EncounterChoiceSheet';
+import {useOpenEntry} from 'hooks/useOpenEntry';
 import {CR_BANDS, TREASURE_KINDS} from 'rules/treasure';
 import {generateTreasure, saveTreasure} from 'store/actions';
 import TreasureCard from './TreasureCard';
-import {useOpenItem} from './useOpenItem';
 
 const KINDS = toOptions(TREASURE_KINDS);
 const BANDS = toOptions(CR_BANDS, band => `CR ${band}`);
@@ -21,7 +21,7 @@ const BANDS = toOptions(CR_BANDS, band => `CR ${band}`);
 const TreasureTool = ({renderScreen}) => {
   const dispatch = useDispatch();
   const sheet = useSheet();
-  const openItem = useOpenItem();
+  const openItem = useOpenEntry('items');
   const [kind, setKind] = useState('individual');
   const [crBand, setCrBand] = useState(CR_BANDS[0]);
   const [treasure, setTreasure] = useState(null);

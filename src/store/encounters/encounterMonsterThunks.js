@@ -1,9 +1,6 @@
 import {MAX_MONSTER_COUNT} from 'rules/limits';
 import {nextPosition} from 'rules/nextPosition';
 import Refusal from 'rules/Refusal';
-import {suggestEncounter} from 'rules/suggestions';
-import {readCandidates} from 'store/compendium/compendiumQueries';
-import {databaseJob} from 'store/databaseJob';
 import {editDraft} from './editEncounter';
 
 /** Adds `step` of a monster, or takes some away. At none, its entry goes. */
@@ -27,15 +24,6 @@ export const stepMonsterCount = (encounterId, monsterId, step) =>
         : {table, remove: [entry.id]},
     ];
   });
-
-export const loadCandidates = filters =>
-  databaseJob(({db}) => readCandidates(db, filters));
-
-/** Gives `[{monster, count}]` of the difficulty asked for, or null if nothing fits. */
-export const suggestMonsters =
-  wish =>
-  (_, __, {random}) =>
-    suggestEncounter(wish, random);
 
 export const replaceMonsters = (encounterId, group) =>
   editDraft(encounterId, ({monsters}, {newId}) => [
