@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {LOAD_FAILED} from 'common/Attempt/failureMessage';
-import {keepUnchanged} from './keepUnchanged';
+import {keepUnchanged} from 'rules/keepUnchanged';
 
 const loaded = (last, fresh) => {
   const data = keepUnchanged(last.data, fresh);

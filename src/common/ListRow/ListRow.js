@@ -29,27 +29,31 @@ const ListRow = ({
       {children}
     </>
   );
-  return (
+  const style = [styles.main, controls && styles.besideControls];
+  const main = press.onPress ? (
+    <Touchable
+      {...press}
+      label={label}
+      accessibilityHint={caption || undefined}
+      style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <Inline style={style}>{content}</Inline>
+  );
+  return controls ? (
     <Inline>
-      {press.onPress ? (
-        <Touchable
-          {...press}
-          label={label}
-          accessibilityHint={caption || undefined}
-          style={styles.main}>
-          {content}
-        </Touchable>
-      ) : (
-        <Inline style={styles.main}>{content}</Inline>
-      )}
+      {main}
       {controls}
     </Inline>
+  ) : (
+    main
   );
 };
 
 const styles = StyleSheet.create({
+  besideControls: {flex: 1},
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

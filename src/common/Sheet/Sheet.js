@@ -3,11 +3,10 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsKeyboardOpen} from 'common/AppFrame/useIsKeyboardOpen';
 import ErrorText from 'common/ErrorText/ErrorText';
-import IconButton from 'common/IconButton/IconButton';
-import {Fill, Inline, Stack} from 'common/Layout/Layout';
-import {Caption, Heading} from 'common/Text/Text';
+import {Inline, Stack} from 'common/Layout/Layout';
 import {radius, space} from 'theme/metrics';
 import {themedStyles} from 'theme/useTheme';
+import SheetHeader from './SheetHeader';
 import {SheetLayerContext, useSheet} from './useSheet';
 
 const ROW_HEIGHT = 62;
@@ -52,15 +51,7 @@ const Sheet = ({
         holdsCards && styles.page,
         {paddingBottom: bottom + space.md},
       ]}>
-      <Inline style={styles.header}>
-        <Fill>
-          <Heading role="heading" numberOfLines={2}>
-            {title}
-          </Heading>
-          {caption ? <Caption numberOfLines={2}>{caption}</Caption> : null}
-        </Fill>
-        <IconButton icon="close" label="Close" onPress={sheet.dismiss} />
-      </Inline>
+      <SheetHeader title={title} caption={caption} onClose={sheet.dismiss} />
       {listLength !== undefined ? (
         <View style={[styles.list, {height: heightFor(listLength)}]}>
           {children}
@@ -94,12 +85,6 @@ const useStyles = themedStyles(colors => ({
   },
   list: {flexShrink: 1},
   page: {backgroundColor: colors.page},
-  header: {
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
-    paddingTop: space.md,
-    paddingBottom: space.sm,
-  },
   content: {
     gap: space.md,
     paddingHorizontal: space.lg,

@@ -1,4 +1,4 @@
-import {useState, useSyncExternalStore} from 'react';
+import {memo, useState, useSyncExternalStore} from 'react';
 import {Pressable, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,6 +10,15 @@ import {createSheetStack} from './sheetStack';
 import {SheetContext, SheetLayerContext} from './useSheet';
 
 const SLIDE_MS = 180;
+
+const Backdrop = memo(({onPress}) => (
+  <Pressable
+    aria-hidden
+    tabIndex={-1}
+    onPress={event => isStrayTap(event, 'backdrop') || onPress()}
+    style={useStyles().backdrop}
+  />
+));
 
 /**
  * The app's one modal, whose content is swapped. It is a plain view rather than
@@ -41,19 +50,8 @@ const SheetHost = ({children}) => {
             backdropTransitionInTiming={SLIDE_MS}
             backdropTransitionOutTiming={SLIDE_MS}
             backdropOpacity={0.55}
-            customBackdrop={
-              <Pressable
-                aria-hidden
-                tabIndex={-1}
-                onPress={event =>
-                  isStrayTap(event, 'backdrop') || sheet.dismiss()
-                }
-                style={styles.backdrop}
-              />
-            }
-            onBackButtonPress={event =>
-              isStrayTap(event, 'backdrop') || sheet.dismiss()
-            }
+            customBackdrop={<Backdrop onPress={sheet.dismiss} />}
+            onBackButtonPress={sheet.dismiss}
             onModalHide={sheet.clear}
             style={[styles.modal, {paddingTop: top + space.xl}]}>
             {layers.map(layer => (

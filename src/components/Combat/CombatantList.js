@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {memo, useCallback} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import CardList from 'common/CardList/CardList';
 import Hint from 'common/Hint/Hint';
@@ -32,4 +32,4 @@ const CombatantList = ({controls}) => {
   );
 };
 
-export default CombatantList;
+export default memo(CombatantList);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import HealthBar from 'common/HealthBar/HealthBar';
 import Touchable from 'common/Touchable/Touchable';
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default HitPointsButton;
+export default memo(HitPointsButton);

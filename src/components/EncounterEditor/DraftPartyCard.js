@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useDispatch} from 'react-redux';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
@@ -17,8 +18,7 @@ import {
 } from 'store/actions';
 import PartyChoice from './PartyChoice';
 
-const DraftPartyCard = ({encounter}) => {
-  const {id, party, savedParty} = encounter;
+const DraftPartyCard = ({id, party, savedParty}) => {
   const dispatch = useDispatch();
   const save = useSave();
   const sheet = useSheet();
@@ -78,7 +78,7 @@ const DraftPartyCard = ({encounter}) => {
       isList
       title="Party"
       action={<Button title="Add member" variant="link" onPress={handleAdd} />}>
-      <PartyChoice encounter={encounter} />
+      <PartyChoice id={id} party={party} savedParty={savedParty} />
       {savedParty?.characters.map(characterRow)}
       {party
         .filter(({characterId}) => !characterId)
@@ -102,4 +102,4 @@ const DraftPartyCard = ({encounter}) => {
   );
 };
 
-export default DraftPartyCard;
+export default memo(DraftPartyCard);

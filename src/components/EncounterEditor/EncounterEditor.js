@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Card from 'common/Card/Card';
 import Hint from 'common/Hint/Hint';
 import Page from 'common/Screen/Page';
@@ -25,27 +26,13 @@ const SettledPartyCard = ({encounter: {party, status}}) => (
   </Card>
 );
 
-const EncounterEditor = ({navigation, route}) => {
-  const query = useEncounter(route.params.encounterId);
-  const encounter = query.data;
-
-  if (!encounter) {
-    return (
-      <PendingScreen
-        noun="encounter"
-        query={query}
-        onBack={navigation.goBack}
-      />
-    );
-  }
-  const PartyCard =
-    encounter.status === 'draft' ? DraftPartyCard : SettledPartyCard;
-
+const Editor = memo(({encounter, onBack}) => {
+  const {id, status, party, savedParty, notes} = encounter;
   return (
     <Screen
       title={encounter.name}
       caption={statusOf(encounter)}
-      onBack={navigation.goBack}
+      onBack={onBack}
       actions={<EditorMenu encounter={encounter} />}
       dock={<EditorDock encounter={encounter} />}>
       <Page>
@@ -54,14 +41,27 @@ const EncounterEditor = ({navigation, route}) => {
             <XpFigures award={encounter.xpAward} />
           </Card>
         )}
-        <PartyCard encounter={encounter} />
+        {status === 'draft' ? (
+          <DraftPartyCard id={id} party={party} savedParty={savedParty} />
+        ) : (
+          <SettledPartyCard encounter={encounter} />
+        )}
         <MonstersCard encounter={encounter} />
-        <NotesCard encounter={encounter} />
+        <NotesCard id={id} notes={notes} />
         {encounter.treasure.map(treasure => (
           <SavedTreasure key={treasure.id} treasure={treasure} />
         ))}
       </Page>
     </Screen>
+  );
+});
+
+const EncounterEditor = ({navigation, route}) => {
+  const query = useEncounter(route.params.encounterId);
+  return query.data ? (
+    <Editor encounter={query.data} onBack={navigation.goBack} />
+  ) : (
+    <PendingScreen noun="encounter" query={query} onBack={navigation.goBack} />
   );
 };
 

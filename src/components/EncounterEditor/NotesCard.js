@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useDispatch} from 'react-redux';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
@@ -28,7 +29,7 @@ const NotesSheet = ({id, notes}) => {
   );
 };
 
-const NotesCard = ({encounter: {id, notes}}) => {
+const NotesCard = ({id, notes}) => {
   const sheet = useSheet();
   return (
     <Card
@@ -45,4 +46,4 @@ const NotesCard = ({encounter: {id, notes}}) => {
   );
 };
 
-export default NotesCard;
+export default memo(NotesCard);

@@ -10,7 +10,7 @@ import {PARTY_LIST} from 'navigation/routes';
 import {chooseParty, loadParties, saveAsParty} from 'store/actions';
 
 /** The row that says whose party this is, and swaps it for another. */
-const PartyChoice = ({encounter: {id, party, savedParty}}) => {
+const PartyChoice = ({id, party, savedParty}) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const sheet = useSheet();

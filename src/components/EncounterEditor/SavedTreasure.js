@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useDispatch} from 'react-redux';
 import Button from 'common/Button/Button';
 import ConfirmDialog from 'common/ConfirmDialog/ConfirmDialog';
@@ -33,4 +34,4 @@ const SavedTreasure = ({treasure}) => {
   );
 };
 
-export default SavedTreasure;
+export default memo(SavedTreasure);

@@ -2,11 +2,9 @@ import Button from 'common/Button/Button';
 import {useOneShot} from 'hooks/useOneShot';
 import {useStartCombat} from './useStartCombat';
 
-const StartCombatButton = ({
-  encounter: {id, status, party, monsters},
-  ...props
-}) => {
-  const startCombat = useStartCombat(id);
+const StartCombatButton = ({encounter, ...props}) => {
+  const {status, party, monsters} = encounter;
+  const startCombat = useStartCombat(encounter);
   const once = useOneShot();
   const isDraft = status === 'draft';
   return (

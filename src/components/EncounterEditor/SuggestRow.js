@@ -12,7 +12,7 @@ const SuggestRow = ({encounter}) => {
   const dispatch = useDispatch();
   const sheet = useSheet();
   const once = useOneShot();
-  const startCombat = useStartCombat(encounter.id);
+  const startCombat = useStartCombat(encounter);
 
   const open = async () => {
     const first = await dispatch(suggestMonsters(encounter.party));

@@ -1,4 +1,4 @@
-import BelowTheFold from 'common/Screen/BelowTheFold';
+import OutOfSight from 'common/OutOfSight/OutOfSight';
 import {parseDice} from 'rules/dice';
 import {readBonuses} from 'rules/rulesText';
 import Facts from './Facts';
@@ -33,9 +33,9 @@ const StatBlock = ({entry: monster, onOpenSpell}) => (
   <>
     <Vitals monster={monster} />
     <Facts facts={factsOf(monster)} />
-    <BelowTheFold>
+    <OutOfSight>
       <FeatureCards monster={monster} onOpenSpell={onOpenSpell} />
-    </BelowTheFold>
+    </OutOfSight>
   </>
 );
 

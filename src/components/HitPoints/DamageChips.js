@@ -1,12 +1,24 @@
+import {memo} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import Chip from 'common/Chip/Chip';
+import OutOfSight from 'common/OutOfSight/OutOfSight';
 import {DAMAGE_TYPES} from 'rules/defences';
 import {capitalize} from 'rules/wording';
 import {space} from 'theme/metrics';
 
-const COMMONEST_FIRST = [
-  ...new Set(['fire', 'slashing', 'piercing', 'bludgeoning', ...DAMAGE_TYPES]),
-];
+const COMMONEST = ['fire', 'slashing', 'piercing', 'bludgeoning'];
+const THE_REST = DAMAGE_TYPES.filter(type => !COMMONEST.includes(type));
+
+const TypeChips = memo(({types, chosen, onChange}) =>
+  types.map(type => (
+    <Chip
+      key={type}
+      title={capitalize(type)}
+      isOn={type === chosen}
+      onPress={() => onChange(type === chosen ? null : type)}
+    />
+  )),
+);
 
 /** A strip of chips: its children, then the optional damage types. */
 const DamageChips = ({draft: {type, setType, isRolled}, children}) => (
@@ -16,15 +28,14 @@ const DamageChips = ({draft: {type, setType, isRolled}, children}) => (
     style={styles.strip}
     contentContainerStyle={styles.chips}>
     {children}
-    {!isRolled &&
-      COMMONEST_FIRST.map(each => (
-        <Chip
-          key={each}
-          title={capitalize(each)}
-          isOn={each === type}
-          onPress={() => setType(each === type ? null : each)}
-        />
-      ))}
+    {!isRolled && (
+      <>
+        <TypeChips types={COMMONEST} chosen={type} onChange={setType} />
+        <OutOfSight>
+          <TypeChips types={THE_REST} chosen={type} onChange={setType} />
+        </OutOfSight>
+      </>
+    )}
   </ScrollView>
 );
 

@@ -1,5 +1,6 @@
 import {endedNotice} from 'rules/effects';
 import {applyDiff, diffFights} from 'rules/fightDiff';
+import {keepUnchanged} from 'rules/keepUnchanged';
 import Refusal from 'rules/Refusal';
 import {dotted} from 'rules/wording';
 import {databaseJob} from 'store/databaseJob';
@@ -23,8 +24,11 @@ const stored = (fight, lastLine) =>
   });
 
 export const loadFight = encounterId =>
-  databaseJob(async ({db, dispatch}) => {
-    const fight = await readFight(db, encounterId);
+  databaseJob(async ({db, dispatch, getState}) => {
+    const fight = keepUnchanged(
+      selectFight(getState(), encounterId),
+      await readFight(db, encounterId),
+    );
     const [line] = await readLogEnd(db, encounterId);
     dispatch(stored(fight, line));
   });

@@ -1,12 +1,15 @@
 import {parseDice, rollDice} from 'rules/dice';
+import {keepUnchanged} from 'rules/keepUnchanged';
 import Refusal from 'rules/Refusal';
 import {databaseJob} from 'store/databaseJob';
 import {readRolls, writeWithRolls} from './diceQueries';
+import {selectRolls} from './diceSelectors';
 import {rollsRead} from './diceSlice';
 
 export const loadRolls = () =>
-  databaseJob(async ({db, dispatch}) => {
-    dispatch(rollsRead(await readRolls(db)));
+  databaseJob(async ({db, dispatch, getState}) => {
+    const rolls = keepUnchanged(selectRolls(getState()), await readRolls(db));
+    dispatch(rollsRead(rolls));
   });
 
 /** Rolls, adds the roll to the history, and gives it. */

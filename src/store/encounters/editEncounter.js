@@ -1,10 +1,16 @@
+import {keepUnchanged} from 'rules/keepUnchanged';
 import Refusal from 'rules/Refusal';
 import {databaseJob} from 'store/databaseJob';
 import {readEncounter} from './encountersQueries';
+import {selectEncounter} from './encountersSelectors';
 import {encounterRead} from './encountersSlice';
 
-export const publishEncounter = async ({db, dispatch}, id) => {
-  dispatch(encounterRead({id, encounter: await readEncounter(db, id)}));
+export const publishEncounter = async ({db, dispatch, getState}, id) => {
+  const encounter = keepUnchanged(
+    selectEncounter(getState(), id),
+    await readEncounter(db, id),
+  );
+  dispatch(encounterRead({id, encounter}));
 };
 
 /** Saves the changes that `changesFor(encounter, job)` gives, and publishes the result. */
