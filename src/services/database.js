@@ -6,5 +6,11 @@ const connect = db => ({
 });
 
 export const createDatabaseDriver = () => ({
-  open: async () => connect(open({name: 'emberturn.sqlite'})),
+  open: async () => {
+    const db = open({name: 'emberturn.sqlite'});
+    // A save then waits for one flush to storage rather than several, and never skips it.
+    await db.execute('PRAGMA journal_mode = WAL');
+    await db.execute('PRAGMA synchronous = FULL');
+    return connect(db);
+  },
 });

@@ -9,6 +9,15 @@ const connect = async () => {
   return {db, connection: await createDatabaseDriver().open()};
 };
 
+test('the file keeps a write-ahead log, flushed at each save', async () => {
+  const {db} = await connect();
+
+  expect(db.execute.mock.calls).toEqual([
+    ['PRAGMA journal_mode = WAL'],
+    ['PRAGMA synchronous = FULL'],
+  ]);
+});
+
 test('a query gives its rows', async () => {
   const {db, connection} = await connect();
   db.execute.mockResolvedValue({rows: [{n: 7}], rowsAffected: 0});
