@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {
   button,
+  doubleTap,
   fillIn,
   labelsInListOrder,
   openTab,
@@ -18,8 +19,10 @@ const open = async (segment, name) => {
   await tap(name);
 };
 
+let database;
+
 beforeEach(async () => {
-  await renderApp();
+  ({database} = await renderApp());
   await openTab('Compendium');
 });
 
@@ -130,4 +133,20 @@ test('dice tapped in rules text join the history', async () => {
 
   await openTab('Tools');
   expect(button(/^8d6 gave/)).toHaveTextContent(/Fireball/);
+});
+
+test('a double tap opens one page', async () => {
+  await doubleTap('Aboleth');
+
+  await tap('Back');
+
+  expect(screen.getByText('334 monsters')).toBeOnTheScreen();
+});
+
+test("an entry that can't be read says so", async () => {
+  jest.spyOn(database, 'execute').mockRejectedValueOnce(new Error('I/O error'));
+
+  await tap('Aboleth');
+
+  expect(screen.getByText("Couldn't load this")).toBeOnTheScreen();
 });

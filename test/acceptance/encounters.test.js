@@ -176,6 +176,18 @@ test('a suggestion has the difficulty asked for', async () => {
   expect(screen.getByText('Hard')).toBeOnTheScreen();
 });
 
+test('another suggestion keeps to the filter', async () => {
+  await openEditor({party: partyOf(4)});
+  await tap('Suggest an encounter');
+  await tap('Type');
+  await tap('Ooze', 'radio');
+
+  await tap('Deadly', 'radio');
+  await tap('Another');
+
+  expect(screen.getAllByText(/Gray Ooze|Cube|Jelly/)).not.toEqual([]);
+});
+
 test('when nothing fits, the suggestion says so', async () => {
   await openEditor({party: partyOf(1)});
   await tap('Suggest an encounter');

@@ -32,6 +32,9 @@ const countStatements = async (steps, saveStep) => {
   return database.writes.length;
 };
 
+const typedText = () =>
+  screen.queryAllByDisplayValue(/./).map(({props}) => props.value);
+
 test.each(Object.entries(WRITES))(
   '%s can fail at any statement, change nothing, and be tried again',
   async (_, path) => {
@@ -40,12 +43,14 @@ test.each(Object.entries(WRITES))(
     const statements = await countStatements(steps, saveStep);
     const database = await openAt(steps);
     const before = await database.userRows();
+    const typed = typedText();
 
     for (let survivors = 0; survivors <= statements; survivors++) {
       database.failNextWrite(survivors);
       await take(saveStep);
       expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
       expect(await database.userRows()).toEqual(before);
+      expect(typedText()).toEqual(typed);
       act(() => Toast.hide());
     }
 

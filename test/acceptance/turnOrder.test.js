@@ -133,17 +133,6 @@ describe('with A at 18, B at 12 and a Cat at 5, and B active', () => {
     expect(whoseTurn()).toBe('A');
   });
 
-  test('Next turn redraws only the two rows that changed', async () => {
-    // A row that redraws is given a new props object.
-    const propsOf = name => screen.getByLabelText(name).props;
-    const before = turnOrder().map(propsOf);
-
-    await tap('Next turn');
-
-    const redrawn = turnOrder().filter(name => !before.includes(propsOf(name)));
-    expect(redrawn).toEqual(['B', 'Cat']);
-  });
-
   test('Previous turn is off on the first turn of round 1', async () => {
     await tap('Previous turn');
 

@@ -61,6 +61,24 @@ test('the list follows the turn', async ({phone}) => {
   ).toBeInViewport();
 });
 
+test('a row that grows moves the next one down', async ({phone}) => {
+  await phone.restore({encounters: [draft('The ford', {wolf: 1})]});
+  await phone.tap(/^The ford/);
+  await phone.tap('Start combat');
+  await damage(phone, 'Wolf', 1);
+  const gap = async () => {
+    const upper = await phone.find('Mira', 'group').boundingBox();
+    const lower = await phone.find('Ondry', 'group').boundingBox();
+    return lower.y - upper.y - upper.height;
+  };
+  const before = await gap();
+
+  await damage(phone, 'Mira', 24);
+
+  await expect(phone.text(/^Death saves/)).toBeVisible();
+  await expect.poll(gap).toBeCloseTo(before, 0);
+});
+
 test('scrolling reaches the last monster', async ({phone, page}) => {
   await phone.tap('Compendium', 'tab');
   await phone.find('Aboleth').hover();
