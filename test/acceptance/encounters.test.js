@@ -211,3 +211,14 @@ test("Android's back button closes a sheet and leaves its screen", async () => {
   expect(button('Add monsters')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Level')).toBeNull();
 });
+
+test('a fight that is deleted from another tab says that it is gone', async () => {
+  await openCombat({party: partyOf(1), monsters: {goblin: 1}});
+  await openTab('Settings');
+  await tap('Delete all user data');
+  await tap('Delete everything');
+
+  await openTab('Encounters');
+
+  expect(screen.getByText('This fight is gone')).toBeOnTheScreen();
+});
