@@ -4,12 +4,13 @@ import Refusal from 'rules/Refusal';
 import {TRACKER_ID} from 'rules/tracker';
 import {applyImport, buildBackup, readImport} from 'store/actions';
 import {seededRandom} from 'test/dice';
-import {randomVisit} from 'test/randomVisit';
+import {randomVisit} from 'test/randomVisit/index';
 import {startStore} from 'test/startStore';
 
 const VISITS_A_RUN = 250;
+const VISITS_A_BACKUP = 25;
 
-// The links that no foreign key holds.
+// The foreign keys, then the links that none holds.
 const ORPHANS = [
   'SELECT * FROM pragma_foreign_key_check',
   `SELECT ownerId, encounterId FROM effects
@@ -97,10 +98,10 @@ const countRows = database =>
     `SELECT ${BACKED_UP.map(rows => `(SELECT count(*) FROM ${rows})`)}`,
   );
 
-test('a backup made at any moment brings every row to a new phone', () =>
+test('a backup made along the way brings as many rows to a new phone', () =>
   forRandomVisits(async ({save, dispatch, database, random}) => {
     await save();
-    if (rollDie(25, random) > 1) {
+    if (rollDie(VISITS_A_BACKUP, random) > 1) {
       return;
     }
 

@@ -65,11 +65,17 @@ describe('in the picker', () => {
     expect(await redrawnBy(type, ['Add Goblin', 'Add Hobgoblin'])).toEqual([]);
   });
 
-  test('adding a monster redraws no other row, here or in the editor', async () => {
-    const rows = ['Add Goblin', 'Add Hobgoblin', 'Mira', 'Wolf'];
+  test('adding a monster redraws no other result', async () => {
+    const rows = ['Add Goblin', 'Add Hobgoblin'];
 
     expect(await redrawnBy(() => tap('Add Goblin'), rows)).toEqual([
       'Add Goblin',
     ]);
+  });
+
+  test('adding a monster redraws no old row of the editor beneath', async () => {
+    expect(await redrawnBy(() => tap('Add Goblin'), ['Mira', 'Wolf'])).toEqual(
+      [],
+    );
   });
 });

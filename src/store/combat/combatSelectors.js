@@ -20,6 +20,8 @@ export const selectFightHeading = (state, encounterId) => {
 
 export const selectOpenFight = state => state.combat.fight;
 
+// The next three are for parts of Combat, which are drawn only while a fight is open.
+
 /** Who is in the open fight, in order, and where the turn stands. */
 export const selectTurnOrder = ({combat: {fight}}) => ({
   ids: fight.combatants.map(({id}) => id),
